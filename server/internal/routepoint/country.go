@@ -1,0 +1,95 @@
+package routepoint
+
+import (
+	"sync"
+
+	"github.com/paulmach/orb"
+
+	"kilopost/server/internal/geo"
+)
+
+const (
+	stripsPerDegree = 10
+	probeCount      = 12
+	noCountry       = ""
+)
+
+// chain is a run of consecutive edges of one country's outline.
+type chain struct {
+	country  string
+	vertices []orb.Point
+}
+
+// loadStripIndex groups the outline edges by strips of longitude, so that a point-in-polygon test
+// reads a few hundred edges and not half a million.
+var loadStripIndex = sync.OnceValue(func() map[int][]chain {
+	strips := map[int][]chain{}
+	for _, outline := range loadOutlines() {
+		indexOutline(strips, outline)
+	}
+	return strips
+})
+
+func indexOutline(strips map[int][]chain, outline outline) {
+	ring := outline.ring
+	startIndex := 0
+	for index, vertex := range ring {
+		startStrip, strip := calculateStripIndex(ring[startIndex]), calculateStripIndex(vertex)
+		if strip == startStrip && index < len(ring)-1 {
+			continue
+		}
+		for key := min(startStrip, strip); key <= max(startStrip, strip); key++ {
+			strips[key] = append(strips[key], chain{country: outline.country, vertices: ring[startIndex : index+1]})
+		}
+		startIndex = index
+	}
+}
+
+func calculateStripIndex(position orb.Point) int {
+	return int((position.Lon() + 180) * stripsPerDegree)
+}
+
+// findCountry returns the code of the country that contains position, or noCountry at sea. A ray
+// from inside a country crosses its outline an odd number of times. The file is sorted by country,
+// so the chains of one country are adjacent.
+func findCountry(position orb.Point) string {
+	country, intersectionCount := noCountry, 0
+	for _, chain := range loadStripIndex()[calculateStripIndex(position)] {
+		if chain.country != country && intersectionCount%2 == 1 {
+			break
+		}
+		country = chain.country
+		intersectionCount += chain.countIntersectionsNorthOf(position)
+	}
+	if intersectionCount%2 == 0 {
+		return noCountry
+	}
+	return country
+}
+
+func (c chain) countIntersectionsNorthOf(position orb.Point) int {
+	count := 0
+	for index := 1; index < len(c.vertices); index++ {
+		start, end := c.vertices[index-1], c.vertices[index]
+		if (start.Lon() > position.Lon()) == (end.Lon() > position.Lon()) {
+			continue
+		}
+		fraction := (position.Lon() - start.Lon()) / (end.Lon() - start.Lon())
+		if start.Lat()+fraction*(end.Lat()-start.Lat()) > position.Lat() {
+			count++
+		}
+	}
+	return count
+}
+
+// probeCountries returns the country of each probe on land, on a circle of radiusM around center.
+func probeCountries(center orb.Point, radiusM float64) []string {
+	var countries []string
+	for index := range probeCount {
+		probe := geo.CalculateDestination(center, float64(index)*360/probeCount, radiusM)
+		if country := findCountry(probe); country != noCountry {
+			countries = append(countries, country)
+		}
+	}
+	return countries
+}

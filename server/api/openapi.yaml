@@ -1142,6 +1142,29 @@ paths:
               schema: { $ref: "#/components/schemas/Problem" }
         default: { $ref: "#/components/responses/Error" }
 
+  /weather:
+    get:
+      operationId: getWeather
+      tags: [weather]
+      summary: Current weather at a position
+      description: 503 `weather_unavailable` without a weather server, or when it fails.
+      parameters:
+        - name: lat
+          in: query
+          required: true
+          schema: { type: number, format: double, minimum: -90, maximum: 90 }
+        - name: lon
+          in: query
+          required: true
+          schema: { type: number, format: double, minimum: -180, maximum: 180 }
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/WeatherSnapshot" }
+        default: { $ref: "#/components/responses/Error" }
+
   /route-previews:
     post:
       operationId: previewRoute

@@ -1,0 +1,3 @@
+export function getThumbnailUrl(photoUrl: string): string {
+  return `${photoUrl}/thumbnail`;
+}

@@ -1,0 +1,3 @@
+export interface KeepAwakeService {
+  setKeepAwake(isEnabled: boolean): void;
+}

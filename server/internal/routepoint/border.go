@@ -102,8 +102,8 @@ func groupByCountry(samples []sample) []countryVisit {
 
 func findCoastCountry(position orb.Point) string {
 	for radiusM := coastSearchStepM; radiusM <= maxCoastSearchRadiusM; radiusM += coastSearchStepM {
-		if countries := probeCountries(position, float64(radiusM)); len(countries) > 0 {
-			return countries[0]
+		if country := probeCountries(position, float64(radiusM), func(string) bool { return true }); country != noCountry {
+			return country
 		}
 	}
 	return noCountry
@@ -131,8 +131,8 @@ func (v countryVisit) reachesMinDepth(previousCountry, nextCountry string) bool 
 	if previousCountry == nextCountry {
 		depthM = minExcursionDepthM
 	}
+	isAdjacent := func(country string) bool { return country == previousCountry || country == nextCountry }
 	return slices.ContainsFunc(v.samples, func(sample sample) bool {
-		countries := probeCountries(sample.position, depthM)
-		return !slices.Contains(countries, previousCountry) && !slices.Contains(countries, nextCountry)
+		return probeCountries(sample.position, depthM, isAdjacent) == noCountry
 	})
 }

@@ -9,8 +9,8 @@ import (
 )
 
 const (
-	stripsPerDegree = 10
-	probeCount      = 12
+	stripsPerDegree = 20
+	probeCount      = 8
 	noCountry       = ""
 )
 
@@ -82,14 +82,14 @@ func (c chain) countIntersectionsNorthOf(position orb.Point) int {
 	return count
 }
 
-// probeCountries returns the country of each probe on land, on a circle of radiusM around center.
-func probeCountries(center orb.Point, radiusM float64) []string {
-	var countries []string
+// probeCountries returns the first country on a circle of radiusM around center that satisfies
+// predicate, or noCountry.
+func probeCountries(center orb.Point, radiusM float64, predicate func(country string) bool) string {
 	for index := range probeCount {
 		probe := geo.CalculateDestination(center, float64(index)*360/probeCount, radiusM)
-		if country := findCountry(probe); country != noCountry {
-			countries = append(countries, country)
+		if country := findCountry(probe); country != noCountry && predicate(country) {
+			return country
 		}
 	}
-	return countries
+	return noCountry
 }

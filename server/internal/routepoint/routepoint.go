@@ -22,8 +22,8 @@ const (
 	lookaheadM    = 60_000
 
 	sampleSpacingM = 500
-	// maxSampleCount bounds the cost of any line: beyond 15,000 km the spacing grows instead.
-	maxSampleCount = 30_000
+	// maxSampleCount bounds the cost of any line: beyond 10,000 km the spacing grows instead.
+	maxSampleCount = 20_000
 )
 
 // Point is a city or a border crossing.

@@ -66,3 +66,12 @@ func ParseRouteLine(coordinates [][]float64) (orb.LineString, error) {
 	}
 	return line, nil
 }
+
+// ConvertToCoordinates returns the [lon, lat] pairs of line, never nil.
+func ConvertToCoordinates(line orb.LineString) [][]float64 {
+	coordinates := make([][]float64, len(line))
+	for index := range line {
+		coordinates[index] = line[index][:]
+	}
+	return coordinates
+}

@@ -54,13 +54,13 @@ function extractRings({ id, properties, geometry }: CountryFeature): CountryRing
 }
 
 /** Continues a ring that spans the antimeridian past longitude 180, so that it is a planar polygon. */
-function unwrapLongitudes(vertices: Vertex[]): Vertex[] {
+export function unwrapLongitudes(vertices: Vertex[]): Vertex[] {
   const spansAntimeridian = vertices.some(([lon]) => lon > 170) && vertices.some(([lon]) => lon < -170);
   if (!spansAntimeridian) return vertices;
   return vertices.map(([lon, lat]) => [lon < 0 ? lon + 360 : lon, lat]);
 }
 
-function isInCrimea([lon, lat]: Vertex): boolean {
+export function isInCrimea([lon, lat]: Vertex): boolean {
   const { west, south, east, north } = CRIMEA_BOUNDS;
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }

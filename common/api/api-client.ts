@@ -24,6 +24,8 @@ export interface ApiClientOptions {
 }
 
 const API_MARKER_HEADER = "kilopost-api";
+/** An app suspended during a request would otherwise read an old Date header as a clock offset. */
+const MAX_SERVER_TIME_ROUND_TRIP_MS = 30_000;
 
 /** The client's operations reject with an ApiError or a ConnectionError. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -51,6 +53,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   }
 
   async function sendRequest(request: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+    const sentAtMs = Date.now();
     const response = await transport(request).catch((cause: unknown) => {
       throw new ConnectionError(`${request.method} ${request.url}: no response`, { cause });
     });
@@ -59,7 +62,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         `${request.method} ${request.url}: response with status ${response.status} lacks the ${API_MARKER_HEADER} header`,
       );
     }
-    if (response.headers.date) options.onServerTime?.(Date.parse(response.headers.date));
+    if (response.headers.date && Date.now() - sentAtMs < MAX_SERVER_TIME_ROUND_TRIP_MS) {
+      options.onServerTime?.(Date.parse(response.headers.date));
+    }
     return response;
   }
 }

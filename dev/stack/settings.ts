@@ -1,0 +1,64 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
+
+export interface ServiceUrls {
+  databaseUrl: string;
+  redisUrl: string;
+}
+
+export interface Settings {
+  development: ServiceUrls;
+  /** `databaseUrl` names an existing database, through which tests create their own. */
+  test: ServiceUrls;
+  ports: Record<"server" | "desk" | "metro" | "preview" | "weather" | "smtp", number>;
+}
+
+const DEFAULT_DATABASE_URL = "postgres://postgres@127.0.0.1:5432/kilopost_dev?sslmode=disable";
+const DEFAULT_REDIS_URL = "redis://127.0.0.1:6379";
+const MAX_PORT = 65_535;
+
+/** Reads the environment, then `.env` for the variables that are still unset. */
+export function loadSettings(): Settings {
+  const envFilePath = path.join(ROOT_DIRECTORY, ".env");
+  if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
+  return parseSettings(process.env);
+}
+
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  function parsePort(name: string, defaultPort: number): number {
+    const port = Number(environment[name] || defaultPort);
+    if (Number.isInteger(port) && port > 0 && port <= MAX_PORT) return port;
+    throw new Error(`${name} must be a port from 1 to ${MAX_PORT}, but is "${environment[name]}".`);
+  }
+
+  const databaseUrl = environment.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const redisUrl = environment.REDIS_URL || DEFAULT_REDIS_URL;
+  return {
+    development: { databaseUrl, redisUrl },
+    test: {
+      databaseUrl: environment.TEST_DATABASE_URL || getMaintenanceUrl(databaseUrl),
+      redisUrl: environment.TEST_REDIS_URL || redisUrl,
+    },
+    ports: {
+      server: parsePort("SERVER_PORT", 8080),
+      desk: parsePort("DESK_PORT", 5173),
+      metro: parsePort("METRO_PORT", 8081),
+      preview: parsePort("PREVIEW_PORT", 8082),
+      weather: parsePort("WEATHER_PORT", 8083),
+      smtp: parsePort("SMTP_PORT", 2525),
+    },
+  };
+}
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+/** The `postgres` database exists on every server, so other databases are created through it. */
+export function getMaintenanceUrl(databaseUrl: string): string {
+  return replaceDatabaseName(databaseUrl, "postgres");
+}

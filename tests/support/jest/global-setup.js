@@ -1,0 +1,6 @@
+const { requireTypeScript } = require("./require-typescript");
+
+module.exports = async function setUpJestRun() {
+  const { setUpTestRun } = requireTypeScript("../test-run.ts");
+  globalThis.tearDownTestRun = await setUpTestRun();
+};

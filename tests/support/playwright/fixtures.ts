@@ -1,0 +1,59 @@
+import { test as baseTest } from "@playwright/test";
+import sirv from "sirv";
+
+import { startHttpServer } from "@/dev/stack/http-server";
+
+import { logInOperator, type SignedInUser } from "../api";
+import { getBuildPath } from "../test-run";
+import { startTestServer, type TestServer } from "../test-server";
+
+export interface ProjectOptions {
+  /** False in a project that does not build the desk. */
+  servesDesk: boolean;
+}
+
+interface TestFixtures extends ProjectOptions {
+  /** Server settings for `test.use`, such as `{ SMTP_URL: "" }`. */
+  serverEnvironment: Record<string, string>;
+  /** A server with an empty database for each test. `baseURL` is its address. */
+  server: TestServer;
+  operator: SignedInUser;
+}
+
+interface WorkerFixtures {
+  previewUrl: string;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  servesDesk: [true, { option: true }],
+  serverEnvironment: [{}, { option: true }],
+
+  previewUrl: [
+    async ({}, provide) => {
+      // `dev` reads the directory per request, so it may be absent in a project that never opens the preview.
+      const fileServer = await startHttpServer(sirv(getBuildPath("preview"), { dev: true }));
+      await provide(fileServer.url);
+      await fileServer.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  async server({ servesDesk, serverEnvironment, previewUrl }, provide, testInfo) {
+    const server = await startTestServer({
+      DESK_DIRECTORY: servesDesk ? getBuildPath("desk") : "",
+      ALLOWED_ORIGINS: previewUrl,
+      ...serverEnvironment,
+    });
+    await provide(server);
+    await server.stop();
+    if (testInfo.status !== testInfo.expectedStatus) {
+      await testInfo.attach("server.log", { body: server.logLines.join("\n") });
+    }
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  operator: async ({ server }, provide) => provide(await logInOperator(server.url)),
+});
+
+export { expect } from "@playwright/test";

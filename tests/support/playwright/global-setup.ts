@@ -1,0 +1,1 @@
+export { setUpTestRun as default } from "../test-run";

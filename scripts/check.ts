@@ -1,16 +1,16 @@
-import { execa } from "execa";
+import { spawnSync } from "node:child_process";
 
 import { findStaleGeneratedFiles } from "./generated-files";
 import { findLocaleErrors } from "./locales/find-locale-errors";
 
 const COMMANDS = [
-  ["prettier", "--check", "--log-level", "warn", "."],
-  ["eslint", "--max-warnings", "0", "."],
-  ["tsc"],
-  ["tsc", "--project", "desk"],
-  ["go", "-C", "server", "mod", "tidy", "-diff"],
-  ["go", "-C", "server", "tool", "-modfile=tools/golangci-lint/go.mod", "golangci-lint", "run"],
-] as const;
+  "prettier --check --log-level warn .",
+  "eslint --max-warnings 0 .",
+  "tsc",
+  "tsc --project desk",
+  "go -C server mod tidy -diff",
+  "go -C server tool -modfile=tools/golangci-lint/go.mod golangci-lint run",
+];
 
 /** Runs every check, even after one has failed, so that one run reports all errors. */
 async function main(): Promise<void> {
@@ -20,14 +20,10 @@ async function main(): Promise<void> {
     ...(await findLocaleErrors()),
   ];
 
-  for (const [executable, ...commandArguments] of COMMANDS) {
-    console.log(`> ${executable} ${commandArguments.join(" ")}`);
-    const result = await execa(executable, commandArguments, {
-      stdio: "inherit",
-      preferLocal: true,
-      reject: false,
-    });
-    if (result.failed) errors.push(`${result.command}: failed`);
+  for (const command of COMMANDS) {
+    console.log(`> ${command}`);
+    const { status } = spawnSync(command, { shell: true, stdio: "inherit" });
+    if (status !== 0) errors.push(`${command}: exit status ${status}`);
   }
 
   if (errors.length > 0) {

@@ -1,15 +1,13 @@
 import { createHash } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
-import { execa } from "execa";
-
-const runCommand = execa({ stdio: "inherit", preferLocal: true });
+import { runProgram } from "@/dev/stack/run-program";
 
 /** Generates the TypeScript client, the Go handler interfaces and the embedded geographic data. */
 export async function generateFiles(): Promise<void> {
-  await runCommand`openapi-ts --silent`;
-  await runCommand`go -C server generate ./...`;
-  await runCommand`tsx scripts/geodata/generate.ts`;
+  await runProgram("openapi-ts", []);
+  await runProgram("go", ["-C", "server", "generate", "./..."]);
+  await runProgram("tsx", ["scripts/geodata/generate.ts"]);
 }
 
 /** Runs the generators and returns the paths whose content they changed. */
@@ -21,11 +19,16 @@ export async function findStaleGeneratedFiles(): Promise<string[]> {
 }
 
 async function hashGeneratedFiles(): Promise<Map<string, string>> {
-  const { stdout: paths } = await execa({
-    lines: true,
-  })`git ls-files --cached --others --exclude-standard */generated/* *.gen.go`;
+  const paths = await runProgram("git", [
+    "ls-files",
+    "--cached",
+    "--others",
+    "--exclude-standard",
+    "*/generated/*",
+    "*.gen.go",
+  ]);
   const hashes = new Map<string, string>();
-  for (const path of paths) {
+  for (const path of paths.trim().split("\n")) {
     hashes.set(
       path,
       createHash("sha256")

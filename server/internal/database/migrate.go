@@ -11,9 +11,14 @@ import (
 	"kilopost/server/migrations"
 )
 
+const (
+	lockRetrySeconds = 1
+	maxLockAttempts  = 300
+)
+
 // Migrate applies the pending migrations and returns their count. An advisory lock makes concurrent calls safe.
 func Migrate(ctx context.Context, pool *sql.DB) (int, error) {
-	locker, err := lock.NewPostgresSessionLocker()
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockRetrySeconds, maxLockAttempts))
 	if err != nil {
 		return 0, fmt.Errorf("create migration lock: %w", err)
 	}

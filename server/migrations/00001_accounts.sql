@@ -40,10 +40,9 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user_idx ON sessions (user_id);
 
 CREATE TABLE password_resets (
-    user_id    uuid NOT NULL REFERENCES users,
+    user_id    uuid PRIMARY KEY REFERENCES users,
     code_hash  bytea NOT NULL,
-    expires_at timestamptz NOT NULL,
-    PRIMARY KEY (user_id, code_hash)
+    expires_at timestamptz NOT NULL
 );
 
 CREATE TABLE invitations (

@@ -1,0 +1,110 @@
+package httpapi
+
+import (
+	"context"
+	"regexp"
+	"strings"
+	"time"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/gofiber/fiber/v3"
+
+	"kilopost/server/internal/account"
+	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/apperror"
+)
+
+// handlerTimeout bounds a request's work, because Fiber cancels no context when the client disconnects.
+const handlerTimeout = 20 * time.Second
+
+var fiberParameterPattern = regexp.MustCompile(`:(\w+)`)
+
+// contractRouter puts an operationGuard before each handler that the generated code registers.
+type contractRouter struct {
+	fiber.Router
+	contract *openapi3.T
+	accounts *account.Service
+}
+
+func (r contractRouter) Get(path string, handler any, _ ...any) fiber.Router {
+	return r.addOperation(fiber.MethodGet, path, handler)
+}
+
+func (r contractRouter) Post(path string, handler any, _ ...any) fiber.Router {
+	return r.addOperation(fiber.MethodPost, path, handler)
+}
+
+func (r contractRouter) Put(path string, handler any, _ ...any) fiber.Router {
+	return r.addOperation(fiber.MethodPut, path, handler)
+}
+
+func (r contractRouter) Patch(path string, handler any, _ ...any) fiber.Router {
+	return r.addOperation(fiber.MethodPatch, path, handler)
+}
+
+func (r contractRouter) Delete(path string, handler any, _ ...any) fiber.Router {
+	return r.addOperation(fiber.MethodDelete, path, handler)
+}
+
+func (r contractRouter) addOperation(method, path string, handler any) fiber.Router {
+	operation := r.contract.Paths.Value(fiberParameterPattern.ReplaceAllString(path, "{$1}")).GetOperation(method)
+	guard := operationGuard{operation: operation, accounts: r.accounts}
+	return r.Add([]string{method}, path, guard.enforceContract, handler)
+}
+
+// IsPublicOperation reports whether the contract lets operation be called without a token.
+func IsPublicOperation(operation *openapi3.Operation) bool {
+	return operation.Security != nil && len(*operation.Security) == 0
+}
+
+// GetRequiredRole returns the x-role of operation, or "" when both roles can call it.
+func GetRequiredRole(operation *openapi3.Operation) apitypes.Role {
+	role, _ := operation.Extensions["x-role"].(string)
+	return apitypes.Role(role)
+}
+
+// operationGuard enforces the security, role, size limit and schemas of one operation.
+type operationGuard struct {
+	operation *openapi3.Operation
+	accounts  *account.Service
+}
+
+func (g operationGuard) enforceContract(c fiber.Ctx) error {
+	ctx := context.WithValue(c.Context(), clientIPKey{}, c.IP())
+	if !IsPublicOperation(g.operation) {
+		principal, err := g.authorizeCaller(ctx, c.Get(fiber.HeaderAuthorization))
+		if err != nil {
+			return err
+		}
+		ctx = context.WithValue(ctx, principalKey{}, principal)
+	}
+	if err := validateQuery(c, g.operation); err != nil {
+		return err
+	}
+	if err := validateBody(c, g.operation); err != nil {
+		return err
+	}
+
+	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
+	defer cancel()
+	c.SetContext(ctx)
+	return c.Next()
+}
+
+func (g operationGuard) authorizeCaller(ctx context.Context, authorization string) (account.Principal, error) {
+	scheme, accessToken, _ := strings.Cut(authorization, " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return account.Principal{}, apperror.New(apitypes.ErrorCodeUnauthorized, "Authorization has no Bearer token")
+	}
+	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
+	defer cancel()
+	principal, err := g.accounts.Authenticate(ctx, accessToken)
+	if err != nil {
+		return account.Principal{}, err
+	}
+	if role := GetRequiredRole(g.operation); role != "" && role != principal.Role {
+		return account.Principal{}, apperror.New(apitypes.ErrorCodeForbidden,
+			"%s requires role %s; the caller has role %s", g.operation.OperationID, role, principal.Role)
+	}
+	return principal, nil
+}

@@ -1,0 +1,139 @@
+package httpapi
+
+import (
+	"bytes"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"net/http"
+	"net/url"
+	"strings"
+	"time"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/apperror"
+)
+
+const (
+	maxJSONDepth = 16
+	// The years of a date-time are bounded so that it has an RFC 3339 form in every time zone.
+	minDateTimeYear = 1000
+	maxDateTimeYear = 9000
+)
+
+var schemaOptions = []openapi3.SchemaValidationOption{
+	openapi3.VisitAsRequest(),
+	openapi3.DisableSchemaErrorDetails(),
+	openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+		"uuid":      openapi3.NewCallbackValidator(uuid.Validate),
+		"date-time": openapi3.NewCallbackValidator(validateDateTime),
+	}),
+}
+
+// validateQuery checks the query parameters against their schemas. The generated binding checks the path's.
+func validateQuery(c fiber.Ctx, operation *openapi3.Operation) error {
+	rawQuery := string(c.Request().URI().QueryString())
+	if text, err := url.QueryUnescape(rawQuery); err != nil || !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+		return newInvalidRequestError("query string is not percent-encoded UTF-8 without U+0000")
+	}
+	for _, parameter := range operation.Parameters {
+		if parameter.Value.In != openapi3.ParameterInQuery {
+			continue
+		}
+		input := &openapi3filter.RequestValidationInput{
+			Request: &http.Request{URL: &url.URL{RawQuery: rawQuery}},
+			Options: &openapi3filter.Options{SchemaValidationOptions: schemaOptions},
+		}
+		if err := openapi3filter.ValidateParameter(c.Context(), input, parameter.Value); err != nil {
+			return newInvalidRequestError("%v", err).WithField(parameter.Value.Name)
+		}
+	}
+	return nil
+}
+
+// validateBody buffers the body and checks a JSON body against its schema.
+func validateBody(c fiber.Ctx, operation *openapi3.Operation) error {
+	if operation.RequestBody == nil {
+		return nil
+	}
+	mediaTypeName := strings.ToLower(c.MediaType())
+	mediaType := operation.RequestBody.Value.Content[mediaTypeName]
+	if mediaType == nil {
+		return newInvalidRequestError("%s does not accept Content-Type %q", operation.OperationID, mediaTypeName)
+	}
+	body, err := bufferBody(c, operation.OperationID)
+	if err != nil || mediaTypeName != fiber.MIMEApplicationJSON {
+		return err
+	}
+
+	if err := validateJSONText(body); err != nil {
+		return err
+	}
+	var value any
+	if err := json.Unmarshal(body, &value); err != nil {
+		return newInvalidRequestError("body is not JSON: %v", err)
+	}
+	if err := mediaType.Schema.Value.VisitJSON(value, schemaOptions...); err != nil {
+		return describeSchemaError(err)
+	}
+	// The generated handler binds this value instead of parsing the body again.
+	c.Locals(validatedBodyLocalsKey, value)
+	return nil
+}
+
+// validateJSONText refuses deep nesting before the parser allocates for it, and text that PostgreSQL cannot store.
+func validateJSONText(body []byte) error {
+	if !utf8.Valid(body) {
+		return newInvalidRequestError("body is not UTF-8")
+	}
+	depth, isInString := 0, false
+	for index := 0; index < len(body); index++ {
+		switch character := body[index]; {
+		case character == '"':
+			isInString = !isInString
+		case character == '\\':
+			if bytes.HasPrefix(body[index:], []byte(`\u0000`)) {
+				return newInvalidRequestError("body has U+0000 at offset %d", index)
+			}
+			index++
+		case isInString:
+		case character == '{' || character == '[':
+			if depth++; depth > maxJSONDepth {
+				return newInvalidRequestError("body is nested deeper than %d levels", maxJSONDepth)
+			}
+		case character == '}' || character == ']':
+			depth--
+		}
+	}
+	return nil
+}
+
+func validateDateTime(text string) error {
+	parsed, err := time.Parse(time.RFC3339, text)
+	if err != nil {
+		return err
+	}
+	if year := parsed.Year(); year < minDateTimeYear || year > maxDateTimeYear {
+		return fmt.Errorf("year is %d; expected %d to %d", year, minDateTimeYear, maxDateTimeYear)
+	}
+	return nil
+}
+
+func describeSchemaError(err error) error {
+	schemaErr, ok := errors.AsType[*openapi3.SchemaError](err)
+	if !ok {
+		return newInvalidRequestError("body is invalid: %v", err)
+	}
+	pointer := "/" + strings.Join(schemaErr.JSONPointer(), "/")
+	return newInvalidRequestError("%s is invalid: %s", pointer, schemaErr.Reason).WithField(pointer)
+}
+
+func newInvalidRequestError(format string, args ...any) *apperror.Error {
+	return apperror.New(apitypes.ErrorCodeInvalidRequest, format, args...)
+}

@@ -1,0 +1,88 @@
+package delivery
+
+import (
+	"cmp"
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"kilopost/server/internal/account"
+	"kilopost/server/internal/apitypes"
+)
+
+// SetPointState sets the state of a point, and records the time of its arrival or completion.
+func (s *Service) SetPointState(
+	ctx context.Context, principal account.Principal, pointID uuid.UUID, input apitypes.PointStateCommand,
+) (apitypes.Point, error) {
+	command := Command{Principal: principal, ClientID: input.ClientID, Operation: "point_state"}
+	return s.runPointCommand(ctx, command, pointID, input.OccurredAt, func(point *apitypes.Point, at time.Time) {
+		if !getValue(input.ByGeofence) {
+			setState(point, input.State, at)
+		} else if input.State == apitypes.PointStateArrived {
+			recordEntry(point, at)
+		}
+	})
+}
+
+// RecordPointDeparture records that the truck left a point.
+func (s *Service) RecordPointDeparture(
+	ctx context.Context, principal account.Principal, pointID uuid.UUID, input apitypes.PointDepartureCommand,
+) (apitypes.Point, error) {
+	command := Command{Principal: principal, ClientID: input.ClientID, Operation: "point_departure"}
+	return s.runPointCommand(ctx, command, pointID, input.OccurredAt, recordDeparture)
+}
+
+func (s *Service) runPointCommand(
+	ctx context.Context, command Command, pointID uuid.UUID, occurredAt *time.Time, apply func(*apitypes.Point, time.Time),
+) (apitypes.Point, error) {
+	unlocked, err := loadPoint(s.db.WithContext(ctx), pointID)
+	if err != nil {
+		return apitypes.Point{}, err
+	}
+	command.DeliveryID = unlocked.DeliveryID
+	return RunCommand(ctx, s, command, func(change *Change) (apitypes.Point, error) {
+		if err := change.admitStateChange(occurredAt); err != nil {
+			return apitypes.Point{}, err
+		}
+		previous, err := loadPoint(change.Tx, pointID)
+		if err != nil {
+			return apitypes.Point{}, err
+		}
+		point := previous
+		apply(&point, change.ResolveTime(occurredAt))
+		return point, change.savePoints([]apitypes.Point{previous}, []apitypes.Point{point})
+	})
+}
+
+func setState(point *apitypes.Point, state apitypes.PointState, at time.Time) {
+	point.State = state
+	switch state {
+	case apitypes.PointStatePending:
+		point.ArrivedAt, point.DepartedAt, point.DoneAt = nil, nil, nil
+	case apitypes.PointStateArrived:
+		point.ArrivedAt, point.DoneAt = cmp.Or(point.ArrivedAt, &at), nil
+	case apitypes.PointStateDone:
+		point.DoneAt = cmp.Or(point.DoneAt, &at)
+	}
+}
+
+// recordEntry applies a geofence entry. A done point stays done; it gets the time of an earlier arrival that was
+// still queued on the phone when an operator completed it.
+func recordEntry(point *apitypes.Point, at time.Time) {
+	if point.State == apitypes.PointStatePending {
+		setState(point, apitypes.PointStateArrived, at)
+	} else if point.ArrivedAt == nil && at.Before(*point.DoneAt) {
+		point.ArrivedAt = &at
+	}
+}
+
+// recordDeparture keeps the latest departure up to the first one after completion. A truck that waits outside and
+// returns is still at the same visit; one that passes a completed point is not.
+func recordDeparture(point *apitypes.Point, at time.Time) {
+	latestAt := cmp.Or(point.DepartedAt, point.ArrivedAt)
+	isVisitOver := point.DepartedAt != nil && point.DoneAt != nil && !point.DepartedAt.Before(*point.DoneAt)
+	if latestAt != nil && !at.Before(*latestAt) && !isVisitOver {
+		point.DepartedAt = &at
+	}
+}

@@ -1,0 +1,58 @@
+package delivery
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"kilopost/server/internal/database"
+)
+
+// ApplySystemChanges is ApplyChange for a job that changes many deliveries, but not their status or driver. Each
+// transaction passes apply from one to chunkSize changes. A delivery that a request or another replica has locked
+// is omitted; the job's next run finds it again.
+func (s *Service) ApplySystemChanges(
+	ctx context.Context, deliveryIDs []uuid.UUID, chunkSize int, apply func(changes ...*Change) error,
+) error {
+	for chunk := range slices.Chunk(deliveryIDs, chunkSize) {
+		err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+			changes, err := s.beginSystemChanges(tx, chunk)
+			if err != nil || len(changes) == 0 {
+				return err
+			}
+			if err := apply(changes...); err != nil {
+				return err
+			}
+			return storeEvents(tx, changes...)
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// ToIDArray binds the delivery IDs of changes as one array parameter.
+func ToIDArray(changes []*Change) *pgtype.FlatArray[uuid.UUID] {
+	return database.ToColumn(changes, func(change *Change) uuid.UUID { return change.Delivery.ID })
+}
+
+func (s *Service) beginSystemChanges(tx *gorm.DB, deliveryIDs []uuid.UUID) ([]*Change, error) {
+	var rows []*Delivery
+	err := tx.Clauses(clause.Locking{Strength: lockStrength, Options: clause.LockingOptionsSkipLocked}).
+		Find(&rows, "id = ANY(?)", database.ToArray(deliveryIDs)).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock %d deliveries: %w", len(deliveryIDs), err)
+	}
+	now := database.GetCurrentTime(s.clock)
+	changes := make([]*Change, len(rows))
+	for index, row := range rows {
+		changes[index] = &Change{Tx: tx, Delivery: row, Now: now}
+	}
+	return changes, nil
+}

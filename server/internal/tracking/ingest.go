@@ -1,0 +1,162 @@
+package tracking
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"kilopost/server/internal/account"
+	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/database"
+	"kilopost/server/internal/delivery"
+)
+
+// backlogAge separates a backlog from the fixes of a phone that is online, which sends them every minute.
+const backlogAge = 5 * time.Minute
+
+const insertFixesSQL = `
+WITH inserted AS (
+	INSERT INTO position_fixes (delivery_id, driver_id, client_id, at, lat, lon, speed_kmh, heading, accuracy_m, segment_cm)
+	SELECT ?, ?, * FROM unnest(
+		?::uuid[], ?::timestamptz[], ?::float8[], ?::float8[], ?::float8[], ?::float8[], ?::float8[], ?::integer[])
+	ON CONFLICT (delivery_id, client_id) DO NOTHING
+	RETURNING at, segment_cm
+)
+SELECT count(*), coalesce(sum(segment_cm), 0), min(at), max(at) FROM inserted`
+
+// insertResult describes the fixes of a batch that were not yet stored.
+type insertResult struct {
+	count           int
+	distanceCm      int64
+	firstAt, lastAt *time.Time
+}
+
+// StoreBatch stores a driver's fixes and device state. It skips each fix that is invalid, already stored, or dated
+// outside the driver's part of the trip.
+func (s *Service) StoreBatch(
+	ctx context.Context, principal account.Principal, deliveryID uuid.UUID, batch apitypes.FixBatch,
+) (apitypes.FixBatchResult, error) {
+	var result apitypes.FixBatchResult
+	err := s.deliveries.ApplyChange(ctx, principal, deliveryID, func(change *delivery.Change) error {
+		previousDistanceCm := change.Delivery.DistanceCm
+		storedCount, err := applyBatch(change, batch)
+		if err != nil {
+			return err
+		}
+		result = apitypes.FixBatchResult{StoredCount: storedCount, SkippedCount: len(batch.Fixes) - storedCount}
+		if result.DistanceKm, err = loadVisibleDistanceKm(change); err != nil {
+			return err
+		}
+		if change.Delivery.DistanceCm != previousDistanceCm {
+			if err := resumeIfDriving(change); err != nil {
+				return err
+			}
+		}
+		return s.problems.ReviewChange(change)
+	})
+	return result, err
+}
+
+func applyBatch(change *delivery.Change, batch apitypes.FixBatch) (storedCount int, err error) {
+	fixes, err := selectStorableFixes(change, batch.Fixes)
+	if err != nil {
+		return 0, err
+	}
+	inserted, err := extendTrack(change, fixes)
+	if err != nil {
+		return 0, err
+	}
+	state := &change.Delivery.TrackingState
+	if inserted.count > 0 && change.Now.Sub(*inserted.firstAt) > backlogAge {
+		state.BacklogReceivedAt = &change.Now
+	}
+	if inserted.count > 0 && !change.IsLate() {
+		state.LastSignalAt = &change.Now
+	}
+	if batch.Device != nil && !change.IsLate() {
+		applyDeviceReport(state, *batch.Device, change.Now)
+	}
+	return inserted.count, saveState(change)
+}
+
+func selectStorableFixes(change *delivery.Change, inputs []apitypes.FixInput) ([]Fix, error) {
+	periods, err := change.LoadRecordingPeriods()
+	if err != nil {
+		return nil, err
+	}
+	fixes := make([]Fix, 0, len(inputs))
+	for _, input := range inputs {
+		fix, isValid := parseFix(input, change.Now)
+		if isValid && slices.ContainsFunc(periods, func(period delivery.RecordingPeriod) bool { return period.Contains(fix.At) }) {
+			fixes = append(fixes, fix)
+		}
+	}
+	slices.SortFunc(fixes, compareFixes)
+	return fixes, nil
+}
+
+// extendTrack inserts sorted fixes. It measures them as if all were new and followed the last position, which is the
+// usual case and needs no read, and repairs the affected range when that was wrong.
+func extendTrack(change *delivery.Change, fixes []Fix) (insertResult, error) {
+	if len(fixes) == 0 {
+		return insertResult{}, nil
+	}
+	state := &change.Delivery.TrackingState
+	extended := *state
+	for index := range fixes {
+		fixes[index].SegmentCm = advanceState(&extended, &fixes[index])
+	}
+	inserted, err := insertFixes(change, fixes)
+	if err != nil || inserted.count == 0 {
+		return inserted, err
+	}
+	isAtEnd := state.LastPositionAt == nil || inserted.firstAt.After(*state.LastPositionAt)
+	if isAtEnd && inserted.count == len(fixes) {
+		*state = extended
+		state.DistanceCm += inserted.distanceCm
+		return inserted, nil
+	}
+	if !isAtEnd {
+		state.TrackVersion++
+	}
+	correctionCm, err := repairSegments(change, *inserted.firstAt, *inserted.lastAt)
+	if err != nil {
+		return inserted, err
+	}
+	state.DistanceCm += inserted.distanceCm + correctionCm
+	return inserted, reloadLastPosition(change)
+}
+
+func insertFixes(change *delivery.Change, fixes []Fix) (insertResult, error) {
+	var result insertResult
+	err := change.Tx.Raw(insertFixesSQL, change.Delivery.ID, change.Principal.UserID,
+		database.ToColumn(fixes, func(fix Fix) [16]byte { return fix.ClientID }),
+		database.ToColumn(fixes, func(fix Fix) time.Time { return fix.At }),
+		database.ToColumn(fixes, func(fix Fix) float64 { return fix.Lat }),
+		database.ToColumn(fixes, func(fix Fix) float64 { return fix.Lon }),
+		database.ToColumn(fixes, func(fix Fix) *float64 { return fix.SpeedKmh }),
+		database.ToColumn(fixes, func(fix Fix) *float64 { return fix.Heading }),
+		database.ToColumn(fixes, func(fix Fix) *float64 { return fix.AccuracyM }),
+		database.ToColumn(fixes, func(fix Fix) int64 { return fix.SegmentCm }),
+	).Row().Scan(&result.count, &result.distanceCm, &result.firstAt, &result.lastAt)
+	if err != nil {
+		return result, fmt.Errorf("insert %d fixes for delivery %s: %w", len(fixes), change.Delivery.ID, err)
+	}
+	return result, nil
+}
+
+// loadVisibleDistanceKm returns the driven distance. A former driver does not learn of progress after their assignment.
+func loadVisibleDistanceKm(change *delivery.Change) (float64, error) {
+	visible := change.Delivery.TrackingState
+	if former := change.FormerAssignment; former != nil {
+		err := change.Tx.Model(&Fix{}).Select("coalesce(sum(segment_cm), 0)").
+			Where("delivery_id = ? AND at <= ?", former.DeliveryID, former.EndedAt).Scan(&visible.DistanceCm).Error
+		if err != nil {
+			return 0, fmt.Errorf("sum distance of delivery %s: %w", former.DeliveryID, err)
+		}
+	}
+	return visible.DistanceKm(), nil
+}

@@ -1,0 +1,62 @@
+package tracking
+
+import (
+	"cmp"
+	"fmt"
+	"math"
+	"time"
+
+	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/delivery"
+)
+
+const (
+	maxBatteryPercent = 100
+	// A truck is stationary by displacement, not by speed: a parked phone often reports 0.4 km/h or none.
+	stationaryRadiusCm = 200 * centimetersPerMeter
+	maxStationaryGap   = 15 * time.Minute
+)
+
+const saveStateSQL = `
+UPDATE deliveries SET distance_cm = ?, track_version = ?, last_signal_at = ?, backlog_received_at = ?,
+	last_lat = ?, last_lon = ?, last_speed_kmh = ?, last_heading = ?, last_accuracy_m = ?, last_position_at = ?,
+	stationary_lat = ?, stationary_lon = ?, stationary_since = ?,
+	battery_percent = ?, charging = ?, location_enabled = ?, device_reported_at = ?
+WHERE id = ?`
+
+// advanceState makes fix the last position of state, and returns its distance from the previous one.
+func advanceState(state *delivery.TrackingState, fix *Fix) (segmentCm int64) {
+	isStationary := false
+	if state.LastPositionAt != nil {
+		segmentCm = fix.measureDistanceCm(*state.LastLat, *state.LastLon)
+		isStationary = state.StationarySince != nil && fix.At.Sub(*state.LastPositionAt) <= maxStationaryGap &&
+			fix.measureDistanceCm(*state.StationaryLat, *state.StationaryLon) <= stationaryRadiusCm
+	}
+	if !isStationary {
+		state.StationaryLat, state.StationaryLon, state.StationarySince = &fix.Lat, &fix.Lon, &fix.At
+	}
+	state.LastLat, state.LastLon, state.LastPositionAt = &fix.Lat, &fix.Lon, &fix.At
+	state.LastSpeedKmh, state.LastHeading, state.LastAccuracyM = fix.SpeedKmh, fix.Heading, fix.AccuracyM
+	return segmentCm
+}
+
+func applyDeviceReport(state *delivery.TrackingState, report apitypes.DeviceReport, now time.Time) {
+	state.BatteryPercent, state.Charging, state.DeviceReportedAt = nil, report.Charging, &now
+	if percent := keepInRange(report.BatteryPercent, maxBatteryPercent); percent != nil {
+		state.BatteryPercent = new(int(math.Round(*percent)))
+	}
+	// An unknown value must not undo a location report.
+	state.LocationEnabled = cmp.Or(report.LocationEnabled, state.LocationEnabled)
+}
+
+func saveState(change *delivery.Change) error {
+	row := change.Delivery
+	err := change.Tx.Exec(saveStateSQL, row.DistanceCm, row.TrackVersion, row.LastSignalAt, row.BacklogReceivedAt,
+		row.LastLat, row.LastLon, row.LastSpeedKmh, row.LastHeading, row.LastAccuracyM, row.LastPositionAt,
+		row.StationaryLat, row.StationaryLon, row.StationarySince,
+		row.BatteryPercent, row.Charging, row.LocationEnabled, row.DeviceReportedAt, row.ID).Error
+	if err != nil {
+		return fmt.Errorf("update tracking state of delivery %s: %w", row.ID, err)
+	}
+	return nil
+}

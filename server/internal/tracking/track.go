@@ -1,0 +1,116 @@
+package tracking
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/simplify"
+	"gorm.io/gorm"
+
+	"kilopost/server/internal/account"
+	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/geo"
+	"kilopost/server/internal/pagination"
+)
+
+const (
+	minGapDuration           = 5 * time.Minute
+	simplifyToleranceDegrees = 15 / geo.MetersPerDegree
+	// Douglas-Peucker is quadratic on a zigzag, so it runs on chunks of this many vertices.
+	simplifyChunkSize = 500
+)
+
+// trackCursor is the last fix that a client has, in one version of the track.
+type trackCursor struct {
+	fixKey
+	Version int
+}
+
+type vertex struct {
+	ClientID uuid.UUID
+	At       time.Time
+	Lat, Lon float64
+}
+
+// GetTrack returns what the simplified track has gained since cursor, or the whole track when earlier parts changed.
+func (s *Service) GetTrack(
+	ctx context.Context, principal account.Principal, deliveryID uuid.UUID, cursor *string,
+) (apitypes.Track, error) {
+	row, err := s.deliveries.Find(ctx, principal, deliveryID)
+	if err != nil {
+		return apitypes.Track{}, err
+	}
+	known, err := pagination.DecodeCursor[trackCursor](cursor)
+	if err != nil {
+		return apitypes.Track{}, err
+	}
+	query := s.db.WithContext(ctx)
+	isExtension := known != nil && known.Version == row.TrackVersion
+	if isExtension {
+		query = query.Where("(at, client_id) >= (?, ?)", known.At, known.ClientID)
+	}
+	vertices, err := loadVertices(query, deliveryID)
+	if err != nil {
+		return apitypes.Track{}, err
+	}
+	next := trackCursor{Version: row.TrackVersion}
+	if len(vertices) > 0 {
+		last := vertices[len(vertices)-1]
+		next.At, next.ClientID = last.At, last.ClientID
+	}
+	return apitypes.Track{
+		Segments: buildSegments(vertices), Cursor: pagination.EncodeCursor(next), ReplacesPrevious: !isExtension,
+	}, nil
+}
+
+// LoadTrack returns the whole simplified track of a delivery.
+func LoadTrack(db *gorm.DB, deliveryID uuid.UUID) ([]apitypes.TrackSegment, error) {
+	vertices, err := loadVertices(db, deliveryID)
+	return buildSegments(vertices), err
+}
+
+func loadVertices(db *gorm.DB, deliveryID uuid.UUID) ([]vertex, error) {
+	var vertices []vertex
+	if err := SelectFixes(db, deliveryID).Find(&vertices).Error; err != nil {
+		return nil, fmt.Errorf("load track of delivery %s: %w", deliveryID, err)
+	}
+	return vertices, nil
+}
+
+func buildSegments(vertices []vertex) []apitypes.TrackSegment {
+	segments := []apitypes.TrackSegment{}
+	appendSegment := func(run []vertex, isGap bool) {
+		if len(run) > 1 {
+			segments = append(segments, apitypes.TrackSegment{
+				Coordinates: geo.ConvertToCoordinates(simplifyRun(run)), IsGap: isGap,
+				StartedAt: run[0].At, EndedAt: run[len(run)-1].At,
+			})
+		}
+	}
+	runStart := 0
+	for index := 1; index < len(vertices); index++ {
+		if vertices[index].At.Sub(vertices[index-1].At) > minGapDuration {
+			appendSegment(vertices[runStart:index], false)
+			appendSegment(vertices[index-1:index+1], true)
+			runStart = index
+		}
+	}
+	appendSegment(vertices[runStart:], false)
+	return segments
+}
+
+func simplifyRun(run []vertex) orb.LineString {
+	line := make(orb.LineString, len(run))
+	for index, fix := range run {
+		line[index] = orb.Point{fix.Lon, fix.Lat}
+	}
+	simplified := orb.LineString{line[0]}
+	for start := 0; start < len(line)-1; start += simplifyChunkSize {
+		chunk := line[start:min(start+simplifyChunkSize+1, len(line))].Clone()
+		simplified = append(simplified, simplify.DouglasPeucker(simplifyToleranceDegrees).LineString(chunk)[1:]...)
+	}
+	return simplified
+}

@@ -23,7 +23,7 @@ export interface ApiClientOptions {
   onServerTime?: (serverTimeMs: number) => void;
 }
 
-const API_MARKER_HEADER = "kilopost-api";
+export const API_MARKER_HEADER = "kilopost-api";
 /** An app suspended during a request would otherwise read an old Date header as a clock offset. */
 const MAX_SERVER_TIME_ROUND_TRIP_MS = 30_000;
 

@@ -1,0 +1,95 @@
+package arrival
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/database"
+	"kilopost/server/internal/delivery"
+)
+
+const (
+	// LatenessInterval is the period of UpdateLateness.
+	LatenessInterval = 30 * time.Second
+
+	// maxClaimCount bounds one run. One replica checks 10,000 deliveries in 5 minutes.
+	maxClaimCount = 1_000
+)
+
+// claimQuery marks the deliveries that were checked least recently, so that another replica takes other ones.
+// It skips locked rows, and so never waits for a fix batch or deadlocks.
+const claimQuery = `
+	WITH claimed AS (
+		SELECT id FROM deliveries
+		WHERE list_view = 'active' AND (late_by_minutes IS NOT NULL OR EXISTS (
+			SELECT FROM points WHERE delivery_id = deliveries.id AND due_at IS NOT NULL AND state = 'pending'))
+		ORDER BY lateness_checked_at NULLS FIRST
+		LIMIT ?
+		FOR NO KEY UPDATE SKIP LOCKED
+	)
+	UPDATE deliveries SET lateness_checked_at = ? FROM claimed WHERE deliveries.id = claimed.id RETURNING deliveries.*`
+
+// storeQuery writes nothing if the value is unchanged, or if another replica has claimed the delivery since.
+const storeQuery = `
+	UPDATE deliveries SET late_by_minutes = @minutes
+	WHERE id = @id AND lateness_checked_at = @claimedAt AND late_by_minutes IS DISTINCT FROM @minutes`
+
+// UpdateLateness stores the greatest lateness among the remaining stops of active deliveries, for the desk's list.
+func (s *Service) UpdateLateness(ctx context.Context) error {
+	db, now := s.db.WithContext(ctx), database.GetCurrentTime(s.clock)
+	var rows []*delivery.Delivery
+	if err := db.Raw(claimQuery, maxClaimCount, now).Scan(&rows).Error; err != nil {
+		return fmt.Errorf("claim deliveries for a lateness check: %w", err)
+	}
+	for _, row := range rows {
+		minutes, err := s.calculateLateness(ctx, row)
+		if err != nil {
+			return err
+		}
+		if err := db.Exec(storeQuery, map[string]any{"id": row.ID, "minutes": minutes, "claimedAt": now}).Error; err != nil {
+			return fmt.Errorf("store lateness of delivery %s: %w", row.ID, err)
+		}
+	}
+	return nil
+}
+
+// calculateLateness returns nil when lateness is unknown, or when no remaining stop has a due time.
+func (s *Service) calculateLateness(ctx context.Context, row *delivery.Delivery) (*int, error) {
+	estimate, err := s.EstimateArrivals(ctx, row)
+	if err != nil {
+		return nil, err
+	}
+	if estimate.State != apitypes.ArrivalEstimateStateAvailable {
+		return s.calculateOverdueMinutes(ctx, row, estimate.EstimatedAt)
+	}
+	var maxMinutes *int
+	for _, arrival := range estimate.Arrivals {
+		maxMinutes = selectGreater(maxMinutes, arrival.LateByMinutes)
+	}
+	return maxMinutes, nil
+}
+
+// calculateOverdueMinutes needs no position: a pending task is late once its due time has passed.
+func (s *Service) calculateOverdueMinutes(ctx context.Context, row *delivery.Delivery, now time.Time) (*int, error) {
+	points, err := delivery.LoadPoints(s.db.WithContext(ctx), row.ID)
+	if err != nil {
+		return nil, err
+	}
+	var maxMinutes *int
+	for _, point := range points {
+		isPendingTask := point.Type == apitypes.PointTypeTask && point.State == apitypes.PointStatePending
+		if isPendingTask && point.DueAt != nil && point.DueAt.Before(now) {
+			maxMinutes = selectGreater(maxMinutes, CalculateLateMinutes(now, point.DueAt))
+		}
+	}
+	return maxMinutes, nil
+}
+
+func selectGreater(first, second *int) *int {
+	if first == nil || (second != nil && *second > *first) {
+		return second
+	}
+	return first
+}

@@ -27,7 +27,7 @@ type ReceivedMail struct {
 
 // SMTPServer is a real SMTP server on loopback that keeps what it receives.
 type SMTPServer struct {
-	url string
+	URL string
 
 	mutex          sync.Mutex
 	received       []ReceivedMail
@@ -38,7 +38,7 @@ type SMTPServer struct {
 func NewSMTPServer(t testing.TB) *SMTPServer {
 	t.Helper()
 	listener := ListenOnLoopback(t)
-	inbox := &SMTPServer{url: "smtp://" + listener.Addr().String()}
+	inbox := &SMTPServer{URL: "smtp://" + listener.Addr().String()}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{inbox: inbox}, nil
 	}))
@@ -49,7 +49,7 @@ func NewSMTPServer(t testing.TB) *SMTPServer {
 
 // Configure is the NewServer option that sends mail to this server.
 func (s *SMTPServer) Configure(settings *config.Config) {
-	settings.SMTPURL = s.url
+	settings.SMTPURL = s.URL
 }
 
 // RejectNextRecipient answers one RCPT command with replyCode.

@@ -12,6 +12,7 @@ import (
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
+	"kilopost/server/internal/validation"
 )
 
 // handlerTimeout bounds a request's work, because Fiber cancels no context when the client disconnects.
@@ -78,10 +79,11 @@ func (g operationGuard) enforceContract(c fiber.Ctx) error {
 		}
 		ctx = context.WithValue(ctx, principalKey{}, principal)
 	}
-	if err := validateQuery(c, g.operation); err != nil {
+	// The generated binding checks the path parameters.
+	if err := validation.ValidateQuery(ctx, string(c.Request().URI().QueryString()), g.operation.Parameters); err != nil {
 		return err
 	}
-	if err := validateBody(c, g.operation); err != nil {
+	if err := g.validateBody(c); err != nil {
 		return err
 	}
 
@@ -107,4 +109,28 @@ func (g operationGuard) authorizeCaller(ctx context.Context, authorization strin
 			"%s requires role %s; the caller has role %s", g.operation.OperationID, role, principal.Role)
 	}
 	return principal, nil
+}
+
+// validateBody buffers the body, and checks a JSON body against its schema.
+func (g operationGuard) validateBody(c fiber.Ctx) error {
+	if g.operation.RequestBody == nil {
+		return nil
+	}
+	mediaTypeName := strings.ToLower(c.MediaType())
+	mediaType := g.operation.RequestBody.Value.Content[mediaTypeName]
+	if mediaType == nil {
+		return apperror.New(apitypes.ErrorCodeInvalidRequest,
+			"%s does not accept Content-Type %q", g.operation.OperationID, mediaTypeName)
+	}
+	body, err := bufferBody(c, g.operation.OperationID)
+	if err != nil || mediaTypeName != fiber.MIMEApplicationJSON {
+		return err
+	}
+	value, err := validation.ValidateJSON(body, mediaType.Schema.Value)
+	if err != nil {
+		return err
+	}
+	// The generated handler binds this value instead of parsing the body again.
+	c.Locals(validatedBodyLocalsKey, value)
+	return nil
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"errors"
+	"io"
 
 	"github.com/gofiber/fiber/v3"
 
@@ -17,19 +18,23 @@ func writeError(c fiber.Ctx, err error) error {
 
 // convertToDetails also gives a code to the errors of Fiber and of the generated parameter binding.
 func convertToDetails(err error) apitypes.ErrorDetails {
-	fiberErr, ok := errors.AsType[*fiber.Error](err)
-	if !ok {
-		return apperror.ToDetails(err)
+	if fiberErr, ok := errors.AsType[*fiber.Error](err); ok {
+		err = apperror.New(classifyFiberError(fiberErr), "%s", fiberErr.Message)
 	}
-	code := apitypes.ErrorCodeInvalidRequest
-	switch fiberErr.Code {
-	case fiber.StatusNotFound, fiber.StatusMethodNotAllowed:
-		code = apitypes.ErrorCodeNotFound
-	case fiber.StatusRequestEntityTooLarge, fiber.StatusRequestHeaderFieldsTooLarge:
-		code = apitypes.ErrorCodeRequestTooLarge
-	case fiber.StatusRequestTimeout, fiber.StatusBadGateway:
-		// Fiber reports a connection that stalled or broke in these ways, and the client must retry.
-		code = apitypes.ErrorCodeServiceUnavailable
+	return apperror.ToDetails(err)
+}
+
+func classifyFiberError(err *fiber.Error) apitypes.ErrorCode {
+	switch {
+	case err.Code == fiber.StatusNotFound, err.Code == fiber.StatusMethodNotAllowed:
+		return apitypes.ErrorCodeNotFound
+	case err.Code == fiber.StatusRequestEntityTooLarge, err.Code == fiber.StatusRequestHeaderFieldsTooLarge:
+		return apitypes.ErrorCodeRequestTooLarge
+	case err.Code == fiber.StatusRequestTimeout, err.Code == fiber.StatusBadGateway,
+		err.Message == io.ErrUnexpectedEOF.Error():
+		// The connection stalled or broke during the request, so the client must retry.
+		return apitypes.ErrorCodeServiceUnavailable
+	default:
+		return apitypes.ErrorCodeInvalidRequest
 	}
-	return apperror.ToDetails(apperror.New(code, "%s", fiberErr.Message))
 }

@@ -7,9 +7,19 @@ import (
 	"gorm.io/gorm"
 
 	"kilopost/server/internal/account"
+	"kilopost/server/internal/arrival"
+	"kilopost/server/internal/chat"
 	"kilopost/server/internal/config"
+	"kilopost/server/internal/delivery"
+	"kilopost/server/internal/fleet"
 	"kilopost/server/internal/mail"
 	"kilopost/server/internal/photo"
+	"kilopost/server/internal/planning"
+	"kilopost/server/internal/problem"
+	"kilopost/server/internal/report"
+	"kilopost/server/internal/tracking"
+	"kilopost/server/internal/trackinglink"
+	"kilopost/server/internal/weather"
 )
 
 // Handlers implements the contract's operations, in one file for each resource.
@@ -24,6 +34,18 @@ type Handlers struct {
 	Limiter  *account.Limiter
 	Mail     *mail.Outbox
 	Photos   *photo.Service
+
+	Deliveries *delivery.Service
+	Problems   *problem.Service
+	Tracking   *tracking.Service
+	Chat       *chat.Service
+
+	Fleet         *fleet.Service
+	Weather       *weather.Service
+	Planning      *planning.Service
+	Arrivals      *arrival.Service
+	TrackingLinks *trackinglink.Service
+	Reports       *report.Service
 }
 
 var _ StrictServerInterface = (*Handlers)(nil)

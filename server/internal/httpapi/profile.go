@@ -1,6 +1,10 @@
 package httpapi
 
-import "context"
+import (
+	"context"
+
+	"kilopost/server/internal/delivery"
+)
 
 func (h *Handlers) GetProfile(ctx context.Context, _ GetProfileRequestObject) (GetProfileResponseObject, error) {
 	user, err := h.Accounts.GetUser(ctx, getPrincipal(ctx).UserID)
@@ -18,4 +22,12 @@ func (h *Handlers) ChangePassword(
 	ctx context.Context, request ChangePasswordRequestObject,
 ) (ChangePasswordResponseObject, error) {
 	return ChangePassword204Response{}, h.Accounts.ChangePassword(ctx, getPrincipal(ctx), *request.Body, getClientIP(ctx))
+}
+
+func (h *Handlers) DeleteAccount(
+	ctx context.Context, request DeleteAccountRequestObject,
+) (DeleteAccountResponseObject, error) {
+	err := h.Accounts.DeleteAccount(
+		ctx, getPrincipal(ctx).UserID, request.Body.Password, getClientIP(ctx), delivery.PrepareDriverDeletion)
+	return DeleteAccount204Response{}, err
 }

@@ -1,7 +1,9 @@
-package httpapi
+// Package validation checks HTTP requests and socket frames against the contract's schemas.
+package validation
 
 import (
 	"bytes"
+	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -13,7 +15,6 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 
 	"kilopost/server/internal/apitypes"
@@ -36,13 +37,12 @@ var schemaOptions = []openapi3.SchemaValidationOption{
 	}),
 }
 
-// validateQuery checks the query parameters against their schemas. The generated binding checks the path's.
-func validateQuery(c fiber.Ctx, operation *openapi3.Operation) error {
-	rawQuery := string(c.Request().URI().QueryString())
+// ValidateQuery checks rawQuery against the query parameters among parameters.
+func ValidateQuery(ctx context.Context, rawQuery string, parameters openapi3.Parameters) error {
 	if text, err := url.QueryUnescape(rawQuery); err != nil || !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
 		return newInvalidRequestError("query string is not percent-encoded UTF-8 without U+0000")
 	}
-	for _, parameter := range operation.Parameters {
+	for _, parameter := range parameters {
 		if parameter.Value.In != openapi3.ParameterInQuery {
 			continue
 		}
@@ -50,45 +50,30 @@ func validateQuery(c fiber.Ctx, operation *openapi3.Operation) error {
 			Request: &http.Request{URL: &url.URL{RawQuery: rawQuery}},
 			Options: &openapi3filter.Options{SchemaValidationOptions: schemaOptions},
 		}
-		if err := openapi3filter.ValidateParameter(c.Context(), input, parameter.Value); err != nil {
+		if err := openapi3filter.ValidateParameter(ctx, input, parameter.Value); err != nil {
 			return newInvalidRequestError("%v", err).WithField(parameter.Value.Name)
 		}
 	}
 	return nil
 }
 
-// validateBody buffers the body and checks a JSON body against its schema.
-func validateBody(c fiber.Ctx, operation *openapi3.Operation) error {
-	if operation.RequestBody == nil {
-		return nil
-	}
-	mediaTypeName := strings.ToLower(c.MediaType())
-	mediaType := operation.RequestBody.Value.Content[mediaTypeName]
-	if mediaType == nil {
-		return newInvalidRequestError("%s does not accept Content-Type %q", operation.OperationID, mediaTypeName)
-	}
-	body, err := bufferBody(c, operation.OperationID)
-	if err != nil || mediaTypeName != fiber.MIMEApplicationJSON {
-		return err
-	}
-
-	if err := validateJSONText(body); err != nil {
-		return err
+// ValidateJSON checks body against schema, and returns the decoded value.
+func ValidateJSON(body []byte, schema *openapi3.Schema) (any, error) {
+	if err := ValidateJSONText(body); err != nil {
+		return nil, err
 	}
 	var value any
 	if err := json.Unmarshal(body, &value); err != nil {
-		return newInvalidRequestError("body is not JSON: %v", err)
+		return nil, newInvalidRequestError("body is not JSON: %v", err)
 	}
-	if err := mediaType.Schema.Value.VisitJSON(value, schemaOptions...); err != nil {
-		return describeSchemaError(err)
+	if err := schema.VisitJSON(value, schemaOptions...); err != nil {
+		return nil, describeSchemaError(err)
 	}
-	// The generated handler binds this value instead of parsing the body again.
-	c.Locals(validatedBodyLocalsKey, value)
-	return nil
+	return value, nil
 }
 
-// validateJSONText refuses deep nesting before the parser allocates for it, and text that PostgreSQL cannot store.
-func validateJSONText(body []byte) error {
+// ValidateJSONText refuses deep nesting before the parser allocates for it, and text that PostgreSQL cannot store.
+func ValidateJSONText(body []byte) error {
 	if !utf8.Valid(body) {
 		return newInvalidRequestError("body is not UTF-8")
 	}

@@ -12,7 +12,7 @@ import (
 
 const (
 	maxCityLabelCount = 22
-	cityLabelSpacing  = 1.5
+	cityLabelSpacing  = 4.0
 	maxScaleBarWidth  = 30.0
 )
 
@@ -36,21 +36,44 @@ func (d *document) drawCities(view viewport, occupied []orb.Bound) {
 	labelCount := 0
 	for _, city := range routepoint.ListCities(view.calculateVisibleBound()) {
 		label, center := span{city.Name, styleCaption}, view.projectPosition(city.Point())
-		halfWidth := d.measureText(label) / 2
-		area := orb.Bound{
-			Min: orb.Point{center.X() - halfWidth, center.Y() - 3.5},
-			Max: orb.Point{center.X() + halfWidth, center.Y()},
-		}.Pad(cityLabelSpacing)
-		if !view.frame.Contains(area.Min) || !view.frame.Contains(area.Max) || slices.ContainsFunc(occupied, area.Intersects) {
+		area, found := findLabelArea(center, d.measureText(label), view.frame.Pad(-1), occupied)
+		if !found {
 			continue
 		}
-		d.fillCircle(center.X(), center.Y(), 0.5, colorTextSecondary)
-		d.drawCenteredText(label, center.X(), center.Y()-2.4)
-		occupied = append(occupied, area)
+		if !slices.ContainsFunc(occupied, center.Bound().Intersects) {
+			d.fillCircle(center.X(), center.Y(), 0.5, colorTextSecondary)
+		}
+		d.drawMapLabel(label, center.X(), area.Center().Y())
+		occupied = append(occupied, area.Extend(center).Pad(cityLabelSpacing))
 		if labelCount++; labelCount == maxCityLabelCount {
 			return
 		}
 	}
+}
+
+// findLabelArea tries just above center, then above and below a stop's marker there.
+func findLabelArea(center orb.Point, width float64, frame orb.Bound, occupied []orb.Bound) (area orb.Bound, found bool) {
+	const halfHeight = 1.3
+	for _, offsetY := range []float64{-2.4, -5, 5} {
+		area = orb.Bound{
+			Min: orb.Point{center.X() - width/2, center.Y() + offsetY - halfHeight},
+			Max: orb.Point{center.X() + width/2, center.Y() + offsetY + halfHeight},
+		}
+		if frame.Contains(area.Min) && frame.Contains(area.Max) && !slices.ContainsFunc(occupied, area.Intersects) {
+			return area, true
+		}
+	}
+	return area, false
+}
+
+// drawMapLabel outlines the text in the land color, so that it is legible over lines.
+func (d *document) drawMapLabel(label span, centerX, centerY float64) {
+	const fillMode, strokeMode = 0, 1
+	d.setStroke(colorMapLand, 0.7)
+	d.SetTextRenderingMode(strokeMode)
+	d.drawCenteredText(label, centerX, centerY)
+	d.SetTextRenderingMode(fillMode)
+	d.drawCenteredText(label, centerX, centerY)
 }
 
 // drawScaleBar returns the area that the bar and its label cover.
@@ -62,7 +85,7 @@ func (r *tripReport) drawScaleBar(view viewport) orb.Bound {
 	r.setStroke(colorTextSecondary, 0.25)
 	r.tracePath(orb.LineString{{leftX, y - 1.2}, {leftX, y}, {rightX, y}, {rightX, y - 1.2}})
 	r.DrawPath("D")
-	r.drawCenteredText(span{r.formatDistance(lengthKm), styleCaption}, (leftX+rightX)/2, y-2)
+	r.drawMapLabel(span{r.formatDistance(lengthKm), styleCaption}, (leftX+rightX)/2, y-2)
 	return orb.Bound{Min: orb.Point{leftX, y - lineHeight}, Max: orb.Point{rightX, y}}
 }
 

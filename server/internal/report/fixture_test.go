@@ -50,7 +50,9 @@ func createTrip() *trip {
 			Code: "WAW7K4M9", Title: "Poznań → Berlin", Status: apitypes.DeliveryStatusUnloaded,
 			StartedAt: &tripStart, EndedAt: addMinutes(600), DistanceKm: 1196.44,
 		},
-		track: []apitypes.TrackSegment{{Coordinates: [][]float64{{16.9, 52.35}, {13.3, 52.3}}}},
+		track: []apitypes.TrackSegment{
+			{Coordinates: [][]float64{{16.9, 52.35}, {13.3, 52.3}}, StartedAt: tripStart, EndedAt: *addMinutes(600)},
+		},
 	}
 }
 

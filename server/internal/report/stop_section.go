@@ -42,7 +42,8 @@ func (r *tripReport) buildArrivalCell(stop apitypes.Point) cell {
 	if lateMinutes == 0 {
 		return append(paragraphs, span{r.getLabel("stops.onTime"), styleLabel.withColor(colorSuccess)})
 	}
-	lateness := r.Translate("stops.lateBy", i18n.Params{"Duration": r.formatMinutes(lateMinutes)})
+	duration := strings.ReplaceAll(r.formatMinutes(lateMinutes), " ", string(noBreakSpace))
+	lateness := r.Translate("stops.lateBy", i18n.Params{"Duration": duration})
 	return append(paragraphs, span{lateness, styleLabel.withColor(colorWarning)})
 }
 

@@ -75,7 +75,7 @@ func (r *tripReport) buildFigures() []summaryField {
 	startedAt, endedAt := r.header.StartedAt, r.header.EndedAt
 	var duration string
 	if startedAt != nil && endedAt != nil {
-		duration = r.formatInterval(*startedAt, *endedAt)
+		duration = r.Translate("duration.total", i18n.Params{"Duration": r.formatInterval(*startedAt, *endedAt)})
 	}
 	return []summaryField{
 		{"field.startedAt", formatOptional(startedAt, r.formatTime), formatOptional(startedAt, r.formatDate)},

@@ -2,6 +2,7 @@ package report
 
 import (
 	"fmt"
+	"regexp"
 	"strings"
 	"sync"
 	"unicode"
@@ -13,9 +14,13 @@ import (
 
 const (
 	missingGlyphSymbol = '□'
+	noBreakSpace       = '\u00a0'
 	// capHeightRatio is the height of a capital letter relative to the font size.
 	capHeightRatio = 0.69
 )
+
+// wordPattern matches the text up to the next position at which a line may break.
+var wordPattern = regexp.MustCompile(`[^ ][^ -]*-? *`)
 
 // span is text in one style.
 type span struct {
@@ -36,7 +41,7 @@ func normalizeText(text string) string {
 	var buffer sfnt.Buffer
 	return strings.Map(func(character rune) rune {
 		switch {
-		case character == '\n':
+		case character == '\n', character == noBreakSpace:
 			return character
 		case unicode.IsSpace(character):
 			return ' '
@@ -56,6 +61,8 @@ func (d *document) setTextStyle(style textStyle) {
 		weight = "B"
 	}
 	d.SetFont(fontFamily, weight, style.sizePt)
+	// fpdf prints with the fill color if it equals the text color, but does not notice that ClipEnd restores it.
+	d.SetFillColor(style.color.toRGB())
 	d.SetTextColor(style.color.toRGB())
 }
 
@@ -83,11 +90,38 @@ func (d *document) wrapText(paragraphs []span, width float64) []span {
 	var lines []span
 	for _, paragraph := range paragraphs {
 		d.setTextStyle(paragraph.style)
-		for _, text := range d.SplitText(normalizeText(paragraph.text), width) {
-			lines = append(lines, span{text, paragraph.style})
+		for sourceLine := range strings.Lines(normalizeText(paragraph.text)) {
+			for _, text := range d.breakLine(strings.TrimSpace(sourceLine), width) {
+				lines = append(lines, span{strings.TrimSpace(text), paragraph.style})
+			}
 		}
 	}
 	return lines
+}
+
+// breakLine breaks after spaces and hyphens. fpdf's SplitText ignores hyphens, so it only splits overlong words.
+func (d *document) breakLine(text string, width float64) []string {
+	lines := []string{""}
+	for _, word := range wordPattern.FindAllString(text, -1) {
+		last := &lines[len(lines)-1]
+		switch {
+		case d.GetStringWidth(strings.TrimSpace(*last+word)) <= width:
+			*last += word
+		case *last == "":
+			lines = d.splitWord(word, width)
+		default:
+			lines = append(lines, d.splitWord(word, width)...)
+		}
+	}
+	return lines
+}
+
+// splitWord keeps the trailing spaces of word, which SplitText drops at the end of a full line.
+func (d *document) splitWord(word string, width float64) []string {
+	trimmed := strings.TrimRight(word, " ")
+	parts := d.SplitText(trimmed, width)
+	parts[len(parts)-1] += word[len(trimmed):]
+	return parts
 }
 
 // drawLines draws lines downward from topY, and returns their height.

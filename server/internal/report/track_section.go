@@ -1,6 +1,7 @@
 package report
 
 import (
+	"cmp"
 	"time"
 
 	"github.com/paulmach/orb"
@@ -56,17 +57,41 @@ func (r *tripReport) buildGapTable() table {
 		{r.getLabel("gaps.duration"), 0.33},
 		{r.getLabel("gaps.distance"), 0.17},
 	}}
-	for _, segment := range r.track {
-		if !segment.IsGap {
-			continue
+	for _, segment := range r.listGaps() {
+		distance := span{missingValue, styleSecondary}
+		if len(segment.Coordinates) > 0 {
+			distance = span{r.formatDistance(geo.NewRoute(convertToLine(segment)).LengthM() / 1000), styleBody}
 		}
 		gaps.rows = append(gaps.rows, []cell{
 			r.buildTimeCell(&segment.StartedAt),
 			r.buildTimeCell(&segment.EndedAt),
 			{{r.formatInterval(segment.StartedAt, segment.EndedAt), styleStrong}},
-			{{r.formatDistance(geo.NewRoute(convertToLine(segment)).LengthM() / 1000), styleBody}},
+			{distance},
 		})
 	}
+	return gaps
+}
+
+// listGaps returns the track's gaps, and without coordinates those before its first fix and after its last.
+func (r *tripReport) listGaps() []apitypes.TrackSegment {
+	if r.header.StartedAt == nil {
+		return nil
+	}
+	var gaps []apitypes.TrackSegment
+	trackedUntil := *r.header.StartedAt
+	appendUntrackedPeriod := func(endedAt time.Time) {
+		if endedAt.Sub(trackedUntil) > maxExactCrossingInterval {
+			gaps = append(gaps, apitypes.TrackSegment{StartedAt: trackedUntil, EndedAt: endedAt})
+		}
+	}
+	for _, segment := range r.track {
+		appendUntrackedPeriod(segment.StartedAt)
+		if segment.IsGap {
+			gaps = append(gaps, segment)
+		}
+		trackedUntil = segment.EndedAt
+	}
+	appendUntrackedPeriod(*cmp.Or(r.header.EndedAt, &r.createdAt))
 	return gaps
 }
 

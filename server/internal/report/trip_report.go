@@ -18,12 +18,13 @@ type tripReport struct {
 	*formatter
 	*trip
 
-	photos photoList
+	photos    photoList
+	createdAt time.Time
 }
 
 func renderTripReport(content *trip, photos PhotoReader, locale Locale, now time.Time) ([]byte, error) {
-	report := newTripReport(content, locale)
-	report.setMetadata(now)
+	report := newTripReport(content, locale, now)
+	report.setMetadata()
 	report.drawSummary()
 	report.drawMap()
 	report.drawTable(report.buildStopTable())
@@ -37,7 +38,7 @@ func renderTripReport(content *trip, photos PhotoReader, locale Locale, now time
 	for page := 1; page <= report.PageCount(); page++ {
 		report.SetPage(page)
 		report.drawPageHeader()
-		report.drawPageFooter(page, now)
+		report.drawPageFooter(page)
 	}
 
 	var output bytes.Buffer
@@ -45,17 +46,19 @@ func renderTripReport(content *trip, photos PhotoReader, locale Locale, now time
 	return output.Bytes(), err
 }
 
-func newTripReport(content *trip, locale Locale) *tripReport {
+func newTripReport(content *trip, locale Locale, now time.Time) *tripReport {
 	format := newFormatter(locale)
-	return &tripReport{document: newDocument(), formatter: format, trip: content, photos: collectPhotos(content, format)}
+	return &tripReport{
+		document: newDocument(), formatter: format, trip: content, photos: collectPhotos(content, format), createdAt: now,
+	}
 }
 
-func (r *tripReport) setMetadata(now time.Time) {
+func (r *tripReport) setMetadata() {
 	r.SetTitle(r.getLabel("report.title")+" "+r.header.Code, true)
 	r.SetCreator(productName, false)
 	r.SetLang(string(r.Language))
-	r.SetCreationDate(now)
-	r.SetModificationDate(now)
+	r.SetCreationDate(r.createdAt)
+	r.SetModificationDate(r.createdAt)
 }
 
 func (r *tripReport) drawPageHeader() {
@@ -67,9 +70,9 @@ func (r *tripReport) drawPageHeader() {
 	r.drawRule(topY + markSize + 4)
 }
 
-func (r *tripReport) drawPageFooter(page int, now time.Time) {
+func (r *tripReport) drawPageFooter(page int) {
 	const centerY = contentBottom + 9
-	origin := r.Translate("report.origin", i18n.Params{"CreatedAt": r.formatDateTime(now), "TimeZone": r.Location.String()})
+	origin := r.Translate("report.origin", i18n.Params{"CreatedAt": r.formatDateTime(r.createdAt), "TimeZone": r.Location.String()})
 	pageNumber := r.Translate("report.page", i18n.Params{"Page": page, "PageCount": r.PageCount()})
 	r.drawText(span{origin, styleCaption}, pageMargin, centerY)
 	r.drawRightAlignedText(span{pageNumber, styleCaption}, contentRight, centerY)

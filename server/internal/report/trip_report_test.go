@@ -15,12 +15,14 @@ import (
 
 func TestReportPrintsUserText(t *testing.T) {
 	testCases := map[string]struct{ name, expected string }{
-		"Polish":             {"Zażółć gęślą jaźń", "Zażółć gęślą jaźń"},
-		"Ukrainian":          {"Ґанок Їжака Євгенія", "Ґанок Їжака Євгенія"},
-		"decomposed accents": {"Ko\u0308ln", "Köln"},
-		"emoji":              {"Gate 🚚", "Gate □"},
-		"PDF string syntax":  {`Gate (4) \`, `Gate (4) \`},
-		"control characters": {"Gate\t4\u200b", "Gate 4"},
+		"Polish":               {"Zażółć gęślą jaźń", "Zażółć gęślą jaźń"},
+		"Ukrainian":            {"Ґанок Їжака Євгенія", "Ґанок Їжака Євгенія"},
+		"decomposed accents":   {"Ko\u0308ln", "Köln"},
+		"emoji":                {"Gate 🚚", "Gate □"},
+		"PDF string syntax":    {`Gate (4) \`, `Gate (4) \`},
+		"control characters":   {"Gate\t4\u200b", "Gate 4"},
+		"break after a hyphen": {"Neustadt-Gleisweiler-Niederhochstadt Nord", "Neustadt-Gleisweiler-|Niederhochstadt Nord"},
+		"break inside a word":  {strings.Repeat("W", 20) + " 4", strings.Repeat("W", 16) + "|WWWW 4"},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
@@ -64,7 +66,7 @@ func TestStopShowsLatenessAndWaitingTime(t *testing.T) {
 	stop.DueAt, stop.ArrivedAt, stop.DepartedAt = addMinutes(60), addMinutes(140), addMinutes(185)
 	content.stops = []apitypes.Point{stop}
 
-	expected := "08:20 UTC|4 Jan 2027|Late by 1 h 20 min|09:05 UTC|4 Jan 2027|45 min|"
+	expected := "08:20 UTC|4 Jan 2027|Late by 1\u00a0h\u00a020\u00a0min|09:05 UTC|4 Jan 2027|45 min|"
 	assert.Contains(t, renderText(t, content, nil, englishLocale), expected)
 }
 
@@ -103,6 +105,17 @@ func TestTrackingGapShowsItsDurationAndDistance(t *testing.T) {
 	}
 
 	assert.Contains(t, renderText(t, content, nil, englishLocale), "06:32 UTC|4 Jan 2027|32 min|11.1 km|")
+}
+
+func TestTimeBeforeTheFirstFixAndAfterTheLastIsAGap(t *testing.T) {
+	content := createTrip()
+	content.track[0].StartedAt, content.track[0].EndedAt = *addMinutes(20), *addMinutes(420)
+
+	assert.Regexp(t, `Tracking gaps\|.*\|20 min\|.*\|3 h\|`, renderText(t, content, nil, englishLocale))
+}
+
+func TestCompleteTrackIsStatedToHaveNoGaps(t *testing.T) {
+	assert.Contains(t, renderText(t, createTrip(), nil, englishLocale), "recorded without gaps")
 }
 
 func TestRowTallerThanAPageContinuesWithinTheMargins(t *testing.T) {

@@ -17,8 +17,8 @@ export interface SmtpFake {
 
 const CLOSE_TIMEOUT_MS = 100;
 
-/** An SMTP server on the loopback interface that delivers nothing; port 0 selects a free port. */
-export async function startSmtpFake(onMail: (mail: ReceivedMail) => void, port = 0): Promise<SmtpFake> {
+/** An SMTP server on a free loopback port that passes each message to `onMail` and delivers none. */
+export async function startSmtpFake(onMail: (mail: ReceivedMail) => void): Promise<SmtpFake> {
   const server = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
@@ -31,7 +31,7 @@ export async function startSmtpFake(onMail: (mail: ReceivedMail) => void, port =
     },
   });
   server.on("error", (error) => console.warn(`SMTP fake: ${error.message}`));
-  const listener = server.listen(port, "127.0.0.1");
+  const listener = server.listen(0, "127.0.0.1");
   await once(listener, "listening");
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,

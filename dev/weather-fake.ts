@@ -13,7 +13,7 @@ const INTERVAL_S = 900;
 const SECONDS_PER_HOUR = 3_600;
 
 /** Answers `GET /v1/forecast` in Open-Meteo's format, with clear weather at first. */
-export async function startWeatherFake(port?: number): Promise<WeatherFake> {
+export async function startWeatherFake(): Promise<WeatherFake> {
   let source: WeatherSource = WEATHER_PRESETS.clear;
 
   const server = await startHttpServer((request, response) => {
@@ -28,7 +28,7 @@ export async function startWeatherFake(port?: number): Promise<WeatherFake> {
     response.end(
       JSON.stringify(createForecast(lat, lon, typeof source === "function" ? source(lat, lon) : source)),
     );
-  }, port);
+  });
 
   return {
     ...server,

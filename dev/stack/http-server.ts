@@ -7,9 +7,9 @@ export interface HttpServer {
   stop(): Promise<void>;
 }
 
-/** Listens on the loopback interface; port 0 selects a free port. */
-export async function startHttpServer(handleRequest: RequestListener, port = 0): Promise<HttpServer> {
-  const server = createServer(handleRequest).listen(port, "127.0.0.1");
+/** Listens on a free port of the loopback interface. */
+export async function startHttpServer(handleRequest: RequestListener): Promise<HttpServer> {
+  const server = createServer(handleRequest).listen(0, "127.0.0.1");
   await once(server, "listening");
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

@@ -22,10 +22,7 @@ export async function buildServer(binaryPath: string): Promise<void> {
   await runProgram("go", ["-C", "server", "build", "-o", binaryPath, "./cmd/kilopost"]);
 }
 
-export async function migrateDatabase({ binaryPath, environment }: ServerCommand): Promise<void> {
-  await runProgram(binaryPath, ["migrate"], { environment });
-}
-
+/** Like every `kilopost` command, this first applies pending migrations. */
 export async function createOperator(
   { binaryPath, environment }: ServerCommand,
   account: Account,

@@ -12,7 +12,9 @@ export interface Settings {
   development: ServiceUrls;
   /** `databaseUrl` names an existing database, through which tests create their own. */
   test: ServiceUrls;
-  ports: Record<"server" | "desk" | "metro" | "preview" | "weather" | "smtp", number>;
+  ports: Record<"server" | "desk" | "metro" | "preview", number>;
+  /** This computer's address on the phone's network; detected when null. */
+  networkHost: string | null;
 }
 
 const DEFAULT_DATABASE_URL = "postgres://postgres@127.0.0.1:5432/kilopost_dev?sslmode=disable";
@@ -41,13 +43,12 @@ export function parseSettings(environment: Record<string, string | undefined>): 
       databaseUrl: environment.TEST_DATABASE_URL || getMaintenanceUrl(databaseUrl),
       redisUrl: environment.TEST_REDIS_URL || redisUrl,
     },
+    networkHost: environment.NETWORK_HOST || null,
     ports: {
       server: parsePort("SERVER_PORT", 8080),
       desk: parsePort("DESK_PORT", 5173),
       metro: parsePort("METRO_PORT", 8081),
       preview: parsePort("PREVIEW_PORT", 8082),
-      weather: parsePort("WEATHER_PORT", 8083),
-      smtp: parsePort("SMTP_PORT", 2525),
     },
   };
 }

@@ -5,13 +5,14 @@ import path from "node:path";
 
 import { OPERATOR_ACCOUNT } from "@/dev/seed/accounts";
 import { createDatabase, dropDatabase, runQuery } from "@/dev/stack/database";
-import { buildServer, createOperator, migrateDatabase, type ServerCommand } from "@/dev/stack/server-process";
+import { buildServer, createOperator, type ServerCommand } from "@/dev/stack/server-process";
 import { checkServices } from "@/dev/stack/service-check";
 import { loadSettings, replaceDatabaseName } from "@/dev/stack/settings";
 
 const JWT_SECRET = "test-secret-of-at-least-thirty-two-bytes";
 /** Small, so that parallel servers fit in PostgreSQL's default of 100 connections. */
 const DATABASE_POOL_SIZE = "4";
+const MIN_PASSWORD_HASH_COST = "4";
 
 /** Builds the server and a template database once per Jest or Playwright run. Returns the teardown. */
 export async function setUpTestRun(): Promise<() => Promise<void>> {
@@ -24,7 +25,6 @@ export async function setUpTestRun(): Promise<() => Promise<void>> {
   try {
     await buildServer(command.binaryPath);
     await createDatabase(services.databaseUrl, getTestRunName());
-    await migrateDatabase(command);
     await createOperator(command, OPERATOR_ACCOUNT);
   } catch (error) {
     await tearDownTestRun();
@@ -73,6 +73,7 @@ export function createServerCommand(
       REDIS_URL: redisUrl,
       JWT_SECRET,
       DATABASE_POOL_SIZE,
+      PASSWORD_HASH_COST: MIN_PASSWORD_HASH_COST,
       ...environment,
     },
   };

@@ -37,10 +37,11 @@ var initialTime = time.Date(2026, time.March, 2, 8, 0, 0, 0, time.UTC)
 // Server is a running replica. Its services and DB are those of the embedded handlers.
 type Server struct {
 	*httpapi.Handlers
-	Application *application.Application
-	URL         string
-	Clock       *clockwork.FakeClock
-	Log         *LogRecorder
+	URL   string
+	Clock *clockwork.FakeClock
+	Log   *LogRecorder
+	// StartShutdown has the effect of SIGTERM.
+	StartShutdown func()
 
 	httpClient *http.Client
 }
@@ -51,7 +52,7 @@ func NewServer(t testing.TB, options ...func(*config.Config)) *Server {
 	settings := config.Config{
 		DatabaseURL:      databasetest.Create(t),
 		DatabasePoolSize: databasetest.PoolSize,
-		RedisURL:         cmp.Or(os.Getenv("TEST_REDIS_URL"), "redis://127.0.0.1:6379/0"),
+		RedisURL:         GetRedisURL(),
 		JWTSecret:        "a test secret of at least 32 bytes",
 		PasswordHashCost: bcrypt.MinCost,
 		PublicURL:        PublicURL,
@@ -83,7 +84,7 @@ func startServer(t testing.TB, settings config.Config, clock *clockwork.FakeCloc
 	go func() { serveResult <- app.Serve(ctx, listener) }()
 
 	server := &Server{
-		Handlers: app.Handlers, Application: app, URL: "http://" + listener.Addr().String(), Clock: clock, Log: log,
+		Handlers: app.Handlers, URL: "http://" + listener.Addr().String(), Clock: clock, Log: log, StartShutdown: stop,
 		httpClient: &http.Client{
 			Transport:     &http.Transport{MaxIdleConnsPerHost: 32},
 			Timeout:       WaitTimeout,
@@ -106,4 +107,9 @@ func ListenOnLoopback(t testing.TB) net.Listener {
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	return listener
+}
+
+// GetRedisURL returns TEST_REDIS_URL, or the address of a local Redis.
+func GetRedisURL() string {
+	return cmp.Or(os.Getenv("TEST_REDIS_URL"), "redis://127.0.0.1:6379/0")
 }

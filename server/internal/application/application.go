@@ -42,13 +42,12 @@ func New(settings config.Config, clock clockwork.Clock, logger *slog.Logger) (*A
 		return nil, fmt.Errorf("get connection pool: %w", err)
 	}
 	listener := database.NewListener(settings.DatabaseURL, logger)
-	handlers, err := buildHandlers(settings, db, clock, listener)
+	handlers, err := buildHandlers(settings, db, clock, listener, logger)
 	if err != nil {
 		return nil, errors.Join(err, pool.Close())
 	}
-	return &Application{
-		Handlers: handlers, pool: pool, listener: listener, logger: logger, registry: newMetricsRegistry(pool),
-	}, nil
+	registry := newMetricsRegistry(pool, handlers.Hub)
+	return &Application{Handlers: handlers, pool: pool, listener: listener, logger: logger, registry: registry}, nil
 }
 
 // Migrate applies the pending migrations.
@@ -74,6 +73,10 @@ func (a *Application) Serve(ctx context.Context, httpListener net.Listener) erro
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return server.Serve(ctx, httpListener) })
 	group.Go(func() error { return a.listener.Listen(ctx) })
+	group.Go(func() error {
+		a.Handlers.Hub.Run(ctx)
+		return nil
+	})
 	if a.Handlers.Config.SMTPURL != "" {
 		group.Go(func() error { return a.runMailQueue(ctx) })
 	}

@@ -12,16 +12,21 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
+
+	"kilopost/server/internal/realtime"
 )
 
 const metricsReadTimeout = 10 * time.Second
 
-func newMetricsRegistry(pool *sql.DB) *prometheus.Registry {
+func newMetricsRegistry(pool *sql.DB, hub *realtime.Hub) *prometheus.Registry {
 	registry := prometheus.NewRegistry()
 	registry.MustRegister(
 		collectors.NewGoCollector(),
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
 		collectors.NewDBStatsCollector(pool, "kilopost"),
+		prometheus.NewGaugeFunc(
+			prometheus.GaugeOpts{Name: "kilopost_open_sockets", Help: "Number of open WebSocket connections."},
+			func() float64 { return float64(hub.CountConnections()) }),
 	)
 	return registry
 }

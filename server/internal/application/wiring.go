@@ -1,6 +1,7 @@
 package application
 
 import (
+	"log/slog"
 	"time"
 
 	"github.com/jackc/pgxlisten"
@@ -19,6 +20,7 @@ import (
 	"kilopost/server/internal/photo"
 	"kilopost/server/internal/planning"
 	"kilopost/server/internal/problem"
+	"kilopost/server/internal/realtime"
 	"kilopost/server/internal/report"
 	"kilopost/server/internal/tracking"
 	"kilopost/server/internal/trackinglink"
@@ -27,7 +29,7 @@ import (
 
 // buildHandlers constructs every service. It opens no connection and writes no file.
 func buildHandlers(
-	settings config.Config, db *gorm.DB, clock clockwork.Clock, listener *pgxlisten.Listener,
+	settings config.Config, db *gorm.DB, clock clockwork.Clock, listener *pgxlisten.Listener, logger *slog.Logger,
 ) (*httpapi.Handlers, error) {
 	h := &httpapi.Handlers{Config: settings, DB: db, Clock: clock}
 	h.Mail = mail.NewOutbox(db, clock, settings.SMTPURL != "")
@@ -54,7 +56,11 @@ func buildHandlers(
 	if err != nil {
 		return nil, err
 	}
-	return h, nil
+	h.Hub, err = realtime.NewHub(realtime.Options{
+		Listener: listener, Clock: clock, Logger: logger, Accounts: h.Accounts, Deliveries: h.Deliveries, Chat: h.Chat,
+		AllowedOrigins: append([]string{settings.PublicURL}, settings.AllowedOrigins...),
+	})
+	return h, err
 }
 
 func listPeriodicJobs(h *httpapi.Handlers) []job.Periodic {

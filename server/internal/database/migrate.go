@@ -16,17 +16,26 @@ const (
 	maxLockAttempts  = 300
 )
 
-// Migrate applies the pending migrations and returns their count. An advisory lock makes concurrent calls safe.
-func Migrate(ctx context.Context, pool *sql.DB) (int, error) {
+// NewMigrator returns the goose provider of the embedded migrations. An advisory lock lets replicas start together.
+func NewMigrator(pool *sql.DB) (*goose.Provider, error) {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockRetrySeconds, maxLockAttempts))
 	if err != nil {
-		return 0, fmt.Errorf("create migration lock: %w", err)
+		return nil, fmt.Errorf("create migration lock: %w", err)
 	}
 	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
 	if err != nil {
-		return 0, fmt.Errorf("load migrations: %w", err)
+		return nil, fmt.Errorf("load migrations: %w", err)
 	}
-	results, err := provider.Up(ctx)
+	return provider, nil
+}
+
+// Migrate applies the pending migrations and returns their count.
+func Migrate(ctx context.Context, pool *sql.DB) (int, error) {
+	migrator, err := NewMigrator(pool)
+	if err != nil {
+		return 0, err
+	}
+	results, err := migrator.Up(ctx)
 	if err != nil {
 		return 0, fmt.Errorf("apply migrations: %w", err)
 	}

@@ -16,6 +16,7 @@ import (
 	"kilopost/server/internal/photo"
 	"kilopost/server/internal/planning"
 	"kilopost/server/internal/problem"
+	"kilopost/server/internal/realtime"
 	"kilopost/server/internal/report"
 	"kilopost/server/internal/tracking"
 	"kilopost/server/internal/trackinglink"
@@ -24,8 +25,6 @@ import (
 
 // Handlers implements the contract's operations, in one file for each resource.
 type Handlers struct {
-	StrictServerInterface
-
 	Config config.Config
 	DB     *gorm.DB
 	Clock  clockwork.Clock
@@ -39,6 +38,7 @@ type Handlers struct {
 	Problems   *problem.Service
 	Tracking   *tracking.Service
 	Chat       *chat.Service
+	Hub        *realtime.Hub
 
 	Fleet         *fleet.Service
 	Weather       *weather.Service

@@ -73,6 +73,7 @@ func NewServer(handlers *Handlers, logger *slog.Logger, registry prometheus.Regi
 			MaxAge:           int(preflightLifetime.Seconds()),
 		}))
 	}
+	app.Get("/ws", handlers.Hub.NewHandler())
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed, Next: isPDFRequest}))
 
 	router := contractRouter{Router: app, contract: contract, accounts: handlers.Accounts}

@@ -5,6 +5,8 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
+	"fmt"
+	"math"
 	"net/url"
 	"os"
 	"strings"
@@ -29,6 +31,12 @@ const defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=di
 // The database is dropped when the test passes.
 func Create(t testing.TB) string {
 	t.Helper()
+	return CreateAtVersion(t, math.MaxInt64)
+}
+
+// CreateAtVersion is Create with only the migrations up to version. Version 0 is an empty database.
+func CreateAtVersion(t testing.TB, version int64) string {
+	t.Helper()
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultServerURL))
 	require.NoError(t, err, "parse TEST_DATABASE_URL")
 	password, _ := serverURL.User.Password()
@@ -41,7 +49,7 @@ func Create(t testing.TB) string {
 		Database:                  strings.TrimPrefix(serverURL.Path, "/"),
 		Options:                   serverURL.RawQuery,
 		ForceTerminateConnections: true,
-	}, migrator{}).URL()
+	}, migrator{version}).URL()
 }
 
 // Open creates a database and returns a pool that closes with the test.
@@ -53,13 +61,20 @@ func Open(t testing.TB, clock clockwork.Clock) *gorm.DB {
 	return db
 }
 
-type migrator struct{}
-
-func (migrator) Hash() (string, error) {
-	return common.HashDirs(migrations.Files, "*.sql", ".")
+type migrator struct {
+	version int64
 }
 
-func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
-	_, err := database.Migrate(ctx, pool)
+func (m migrator) Hash() (string, error) {
+	filesHash, err := common.HashDirs(migrations.Files, "*.sql", ".")
+	return fmt.Sprintf("%s-%d", filesHash, m.version), err
+}
+
+func (m migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
+	provider, err := database.NewMigrator(pool)
+	if err != nil || m.version == 0 {
+		return err
+	}
+	_, err = provider.UpTo(ctx, m.version)
 	return err
 }

@@ -21,3 +21,4 @@ export const STATIONARY_RADIUS_M = 200;
 
 export const HEALTH_WARNING_AGE_MS = 5 * MINUTE_MS;
 export const HEALTH_CRITICAL_AGE_MS = 15 * MINUTE_MS;
+export const NO_GPS_AGE_MS = 2 * MINUTE_MS;

@@ -1,0 +1,76 @@
+import { Mutex } from "async-mutex";
+
+import type { Delivery, PositionFix } from "@/common/api";
+import { evaluateGeofences } from "@/lib/alerts/evaluate-geofences";
+import { createTransitionPayloads } from "@/lib/alerts/geofence-commands";
+import { selectTrackedDelivery } from "@/lib/delivery/delivery-selectors";
+import { restrictToDelivery } from "@/lib/delivery/delivery-state";
+import type { DeviceLocation, LocationHandler } from "@/lib/device/location";
+import { createCommand } from "@/lib/outbox/create-command";
+import type { Runtime } from "@/lib/runtime/runtime";
+import type { AppState, PersistedState } from "@/lib/state/app-state";
+
+import { createFix, isValidLocation } from "./create-fix";
+import { type AcceptedFix, filterFixes } from "./filter-fixes";
+import { applyClockOffset, extendRecording } from "./recording";
+
+/** Location tasks can overlap, so the returned function records one task's locations at a time. */
+export function createLocationRecorder(runtime: Runtime): LocationHandler {
+  const mutex = new Mutex();
+  return (locations) => mutex.runExclusive(() => recordLocations(runtime, locations));
+}
+
+async function recordLocations(runtime: Runtime, locations: DeviceLocation[]): Promise<void> {
+  const state = runtime.store.getState();
+  const delivery = selectTrackedDelivery(state);
+  if (!delivery || !state.user) return;
+
+  const recording = applyClockOffset(state.recording, state.clockOffsetMs);
+  const result = filterFixes(recording.filter, createFixes(runtime, delivery, locations), runtime.getNowMs());
+  const fixes = result.acceptedFixes.map((fix) => fix.reported);
+  if (fixes.length === 0 && result.filter.candidate === recording.filter.candidate) return;
+
+  // The queue is written first: after a crash in between, the filter only compares with an older fix.
+  await runtime.fixQueue.appendFixes({ accountId: state.user.id, deliveryId: delivery.id, fixes });
+  await runtime.store.applyChange(
+    restrictToDelivery(delivery.id, (currentState) => ({
+      ...applyGeofences(runtime, currentState, recording.filter.lastAccepted, result.acceptedFixes),
+      recording: extendRecording(recording, result),
+    })),
+  );
+}
+
+/** The system can deliver a cached location from before Start, which is not part of the trip. */
+function createFixes(
+  { device, store }: Runtime,
+  delivery: Delivery,
+  locations: DeviceLocation[],
+): PositionFix[] {
+  const { clockOffsetMs } = store.getState();
+  const startedAtMs = Date.parse(delivery.startedAt ?? delivery.statusSince);
+  return locations
+    .filter((location) => isValidLocation(location) && location.timestampMs + clockOffsetMs >= startedAtMs)
+    .sort((first, second) => first.timestampMs - second.timestampMs)
+    .map((location) => createFix(location, device.generateId(), clockOffsetMs));
+}
+
+function applyGeofences(
+  runtime: Runtime,
+  state: AppState,
+  previousFix: AcceptedFix | null,
+  fixes: AcceptedFix[],
+): Partial<PersistedState> {
+  const { transitions, enteredPointIds } = evaluateGeofences({
+    points: selectTrackedDelivery(state)?.points ?? [],
+    enteredPointIds: state.enteredPointIds,
+    previousPosition: previousFix?.measured ?? null,
+    positions: fixes.map((fix) => fix.measured),
+  });
+  if (transitions.length === 0) return {};
+  const commands = transitions.flatMap((transition) =>
+    createTransitionPayloads(transition).map((payload) =>
+      createCommand(runtime, payload, transition.position.at),
+    ),
+  );
+  return { enteredPointIds, outbox: [...state.outbox, ...commands] };
+}

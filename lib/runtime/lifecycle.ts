@@ -1,0 +1,139 @@
+import { shallow } from "zustand/vanilla/shallow";
+
+import { parseJoinLink } from "@/common/delivery/delivery-code";
+import { FOREGROUND_CYCLE_INTERVAL_MS, TASK_BUDGET_MS } from "@/constants/sync";
+import type { DeviceLocation, LocationHandler } from "@/lib/device/location";
+import type { Unsubscribe } from "@/lib/device/unsubscribe";
+import { watchAlerts } from "@/lib/notifications/watch-alerts";
+import { watchMessages } from "@/lib/notifications/watch-messages";
+import {
+  watchAssignmentEnd,
+  watchBreakPrompt,
+  watchRejections,
+  watchUnsentData,
+} from "@/lib/notifications/watch-trip-notices";
+import { deleteOrphanedPhotos, watchOutboxPhotos } from "@/lib/outbox/photo-cleanup";
+import { watchLanguage } from "@/lib/settings/watch-language";
+import type { PushChannel } from "@/lib/sync/push-channel";
+import type { SyncScheduler } from "@/lib/sync/sync-scheduler";
+import { refreshDeviceStatus } from "@/lib/tracking/device-status";
+import { createLocationRecorder } from "@/lib/tracking/record-locations";
+import { createTrackingController, type TrackingController } from "@/lib/tracking/tracking-controller";
+
+import { logFailure } from "./log-failure";
+import type { Runtime } from "./runtime";
+import { waitWithinBudget } from "./time-budget";
+
+const STATE_WATCHERS = [
+  watchLanguage,
+  watchAlerts,
+  watchMessages,
+  watchBreakPrompt,
+  watchAssignmentEnd,
+  watchRejections,
+  watchUnsentData,
+  watchOutboxPhotos,
+];
+
+/** Connects the device's events to the app's work. None of it needs a mounted screen. */
+export class AppLifecycle {
+  private readonly tracking: TrackingController;
+  private readonly recordLocations: LocationHandler;
+  private subscriptions: Unsubscribe[] = [];
+  private loading: Promise<void> | undefined;
+
+  constructor(
+    private readonly runtime: Runtime,
+    private readonly scheduler: SyncScheduler,
+    private readonly pushChannel: PushChannel,
+  ) {
+    this.tracking = createTrackingController(runtime);
+    this.recordLocations = createLocationRecorder(runtime);
+  }
+
+  /** Loads the stored state once. Unreadable storage is not treated as empty: the next call tries again. */
+  loadApp(): Promise<void> {
+    this.loading ??= this.startApp().catch((error: unknown) => {
+      logFailure("load app state")(error);
+      this.loading = undefined;
+      this.runtime.store.setState({ loadState: "failed" });
+    });
+    return this.loading;
+  }
+
+  /** The location task. */
+  async handleLocations(locations: DeviceLocation[]): Promise<void> {
+    await this.loadApp();
+    if (this.runtime.store.getState().loadState !== "loaded") return;
+    await this.recordLocations(locations);
+    if (locations.length > 0) await this.tracking.postponeWatchdog();
+    await waitWithinBudget(this.runSyncCycle(), TASK_BUDGET_MS);
+    await this.tracking.stopIfEnded();
+  }
+
+  async stopApp(): Promise<void> {
+    await this.loading;
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    await this.scheduler.stopJobs();
+  }
+
+  private async startApp(): Promise<void> {
+    const { runtime } = this;
+    await Promise.all([runtime.store.loadRows(), runtime.fixQueue.loadChunks()]);
+    await refreshDeviceStatus(runtime);
+    await deleteOrphanedPhotos(runtime).catch(logFailure("delete orphaned photos"));
+    this.handleForegroundChange(runtime.device.appState.isForeground());
+    this.subscriptions = [
+      ...STATE_WATCHERS.map((watchState) => watchState(runtime)),
+      this.tracking.watchTracking(),
+      this.pushChannel.watchDelivery(this.scheduler),
+      ...this.subscribeToDevice(),
+    ];
+    runtime.store.setState({ loadState: "loaded" });
+  }
+
+  private subscribeToDevice(): Unsubscribe[] {
+    const { device, store } = this.runtime;
+    return [
+      device.appState.onForegroundChange((isForeground) => this.handleForegroundChange(isForeground)),
+      device.network.onConnectivityChange((isOnline) => this.handleConnectivityChange(isOnline)),
+      device.battery.onChange(() => void refreshDeviceStatus(this.runtime)),
+      device.clock.startInterval(() => this.runForegroundCycle(), FOREGROUND_CYCLE_INTERVAL_MS),
+      device.notifications.onTap((notificationTarget) => store.setState({ notificationTarget })),
+      device.links.onIncomingLink((url) => {
+        const joinCode = parseJoinLink(url);
+        if (joinCode) store.setState({ joinCode });
+      }),
+    ];
+  }
+
+  private handleForegroundChange(isForeground: boolean): void {
+    const { device, store } = this.runtime;
+    store.setState({ isForeground, nowMs: this.runtime.getNowMs() });
+    if (!isForeground) return;
+    const deviceLocales = device.localization.getLocales();
+    if (!shallow(deviceLocales, store.getState().deviceLocales)) store.setState({ deviceLocales });
+    void this.scheduler.cancelBackoff();
+    void this.runSyncCycle();
+  }
+
+  private handleConnectivityChange(isOnline: boolean): void {
+    const wasOnline = this.runtime.store.getState().isOnline;
+    this.runtime.store.setState({ isOnline });
+    if (!isOnline || wasOnline) return;
+    this.pushChannel.reconnectNow();
+    void this.scheduler.cancelBackoff();
+  }
+
+  private runForegroundCycle(): void {
+    const { store } = this.runtime;
+    if (!store.getState().isForeground) return;
+    store.setState({ nowMs: this.runtime.getNowMs() });
+    void this.runSyncCycle();
+  }
+
+  private async runSyncCycle(): Promise<void> {
+    await refreshDeviceStatus(this.runtime);
+    await this.scheduler.runDueJobs();
+  }
+}

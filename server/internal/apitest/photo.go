@@ -21,8 +21,8 @@ func EncodeJPEG(t testing.TB, width, height int) []byte {
 	return encoded.Bytes()
 }
 
-// UploadPhoto sends file to the delivery's photo route.
-func (c *Client) UploadPhoto(t testing.TB, deliveryID, clientID uuid.UUID, file []byte) Response {
+// EncodePhotoForm returns the multipart body of an upload.
+func EncodePhotoForm(t testing.TB, clientID uuid.UUID, file []byte) RawBody {
 	t.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
@@ -32,7 +32,13 @@ func (c *Client) UploadPhoto(t testing.TB, deliveryID, clientID uuid.UUID, file 
 	_, err = part.Write(file)
 	require.NoError(t, err)
 	require.NoError(t, form.Close())
-	return c.Post(t, "/deliveries/"+deliveryID.String()+"/photos", RawBody{form.FormDataContentType(), &body})
+	return RawBody{ContentType: form.FormDataContentType(), Content: &body}
+}
+
+// UploadPhoto sends file to the delivery's photo route.
+func (c *Client) UploadPhoto(t testing.TB, deliveryID, clientID uuid.UUID, file []byte) Response {
+	t.Helper()
+	return c.Post(t, "/deliveries/"+deliveryID.String()+"/photos", EncodePhotoForm(t, clientID, file))
 }
 
 // MustUploadPhoto uploads a small photo to the delivery.

@@ -53,13 +53,13 @@ func (r contractRouter) addOperation(method, path string, handler any) fiber.Rou
 	return r.Add([]string{method}, path, guard.enforceContract, handler)
 }
 
-// IsPublicOperation reports whether the contract lets operation be called without a token.
-func IsPublicOperation(operation *openapi3.Operation) bool {
+// isPublicOperation reports whether the contract lets operation be called without a token.
+func isPublicOperation(operation *openapi3.Operation) bool {
 	return operation.Security != nil && len(*operation.Security) == 0
 }
 
-// GetRequiredRole returns the x-role of operation, or "" when both roles can call it.
-func GetRequiredRole(operation *openapi3.Operation) apitypes.Role {
+// getRequiredRole returns the x-role of operation, or "" when both roles can call it.
+func getRequiredRole(operation *openapi3.Operation) apitypes.Role {
 	role, _ := operation.Extensions["x-role"].(string)
 	return apitypes.Role(role)
 }
@@ -72,7 +72,7 @@ type operationGuard struct {
 
 func (g operationGuard) enforceContract(c fiber.Ctx) error {
 	ctx := context.WithValue(c.Context(), clientIPKey{}, c.IP())
-	if !IsPublicOperation(g.operation) {
+	if !isPublicOperation(g.operation) {
 		principal, err := g.authorizeCaller(ctx, c.Get(fiber.HeaderAuthorization))
 		if err != nil {
 			return err
@@ -104,7 +104,7 @@ func (g operationGuard) authorizeCaller(ctx context.Context, authorization strin
 	if err != nil {
 		return account.Principal{}, err
 	}
-	if role := GetRequiredRole(g.operation); role != "" && role != principal.Role {
+	if role := getRequiredRole(g.operation); role != "" && role != principal.Role {
 		return account.Principal{}, apperror.New(apitypes.ErrorCodeForbidden,
 			"%s requires role %s; the caller has role %s", g.operation.OperationID, role, principal.Role)
 	}

@@ -44,9 +44,9 @@ func encodeRotatedJPEG(t testing.TB) []byte {
 func encodeJPEGHeader(t testing.TB, width, height uint16) []byte {
 	t.Helper()
 	file := encodeImage(t, imaging.JPEG, 8, 8)
-	frameHeader := file[bytes.Index(file, []byte{0xFF, 0xC0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], height)
-	binary.BigEndian.PutUint16(frameHeader[7:], width)
+	_, frameHeader, _ := bytes.Cut(file, []byte{0xFF, 0xC0})
+	binary.BigEndian.PutUint16(frameHeader[3:], height)
+	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return file
 }
 

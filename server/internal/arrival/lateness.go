@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/database"
 	"kilopost/server/internal/delivery"
@@ -31,10 +33,14 @@ const claimQuery = `
 	)
 	UPDATE deliveries SET lateness_checked_at = ? FROM claimed WHERE deliveries.id = claimed.id RETURNING deliveries.*`
 
-// storeQuery writes nothing if the value is unchanged, or if another replica has claimed the delivery since.
+// storeQuery skips a delivery whose value is unchanged, that another replica has claimed since, or that is locked.
 const storeQuery = `
-	UPDATE deliveries SET late_by_minutes = @minutes
-	WHERE id = @id AND lateness_checked_at = @claimedAt AND late_by_minutes IS DISTINCT FROM @minutes`
+	WITH changed AS (
+		SELECT id, results.minutes FROM deliveries JOIN unnest(?::uuid[], ?::integer[]) AS results (id, minutes) USING (id)
+		WHERE lateness_checked_at = ? AND late_by_minutes IS DISTINCT FROM results.minutes
+		FOR NO KEY UPDATE OF deliveries SKIP LOCKED
+	)
+	UPDATE deliveries SET late_by_minutes = changed.minutes FROM changed WHERE deliveries.id = changed.id`
 
 // UpdateLateness stores the greatest lateness among the remaining stops of active deliveries, for the desk's list.
 func (s *Service) UpdateLateness(ctx context.Context) error {
@@ -43,14 +49,16 @@ func (s *Service) UpdateLateness(ctx context.Context) error {
 	if err := db.Raw(claimQuery, maxClaimCount, now).Scan(&rows).Error; err != nil {
 		return fmt.Errorf("claim deliveries for a lateness check: %w", err)
 	}
-	for _, row := range rows {
+	deliveryIDs, lateMinutes := make([]uuid.UUID, len(rows)), make([]*int, len(rows))
+	for index, row := range rows {
 		minutes, err := s.calculateLateness(ctx, row)
 		if err != nil {
 			return err
 		}
-		if err := db.Exec(storeQuery, map[string]any{"id": row.ID, "minutes": minutes, "claimedAt": now}).Error; err != nil {
-			return fmt.Errorf("store lateness of delivery %s: %w", row.ID, err)
-		}
+		deliveryIDs[index], lateMinutes[index] = row.ID, minutes
+	}
+	if err := db.Exec(storeQuery, database.ToArray(deliveryIDs), database.ToArray(lateMinutes), now).Error; err != nil {
+		return fmt.Errorf("store lateness of %d deliveries: %w", len(rows), err)
 	}
 	return nil
 }

@@ -8,6 +8,9 @@ const COORDINATE_DECIMALS = 3;
 /** GeoNames feature codes of city districts and of abandoned or historical settlements. */
 const EXCLUDED_FEATURE_CODES = new Set(["PPLX", "PPLQ", "PPLH"]);
 
+/** Ironville and Meads, Kentucky: villages that the source lists with 289,000 inhabitants each. */
+const EXCLUDED_CITY_IDS = new Set([4295940, 4300488]);
+
 interface City {
   name: string;
   lon: number;
@@ -20,6 +23,7 @@ export function selectMajorCities(): City[] {
   const cities = geoNamesCities
     .filter((city) => city.population >= MIN_POPULATION)
     .filter((city) => !EXCLUDED_FEATURE_CODES.has(city.featureCode))
+    .filter((city) => !EXCLUDED_CITY_IDS.has(city.cityId))
     .sort((first, second) => second.population - first.population || first.cityId - second.cityId)
     .map(({ name, loc, population }) => ({
       name,

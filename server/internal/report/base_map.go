@@ -31,16 +31,16 @@ func (d *document) drawCountries(view viewport) {
 	}
 }
 
-// drawCities labels the largest cities whose labels fit the frame and overlap neither each other nor occupied.
-func (d *document) drawCities(view viewport, occupied []orb.Bound) {
-	labelCount := 0
+// drawCities labels the largest cities whose labels fit the frame and overlap neither each other nor markers.
+func (d *document) drawCities(view viewport, markers []orb.Bound) {
+	occupied, labelCount := slices.Clone(markers), 0
 	for _, city := range routepoint.ListCities(view.calculateVisibleBound()) {
 		label, center := span{city.Name, styleCaption}, view.projectPosition(city.Point())
 		area, found := findLabelArea(center, d.measureText(label), view.frame.Pad(-1), occupied)
 		if !found {
 			continue
 		}
-		if !slices.ContainsFunc(occupied, center.Bound().Intersects) {
+		if !slices.ContainsFunc(markers, center.Bound().Intersects) {
 			d.fillCircle(center.X(), center.Y(), 0.5, colorTextSecondary)
 		}
 		d.drawMapLabel(label, center.X(), area.Center().Y())

@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { mergeClasses } from "@/common/presentation/merge-classes";
+
+import type { SegmentPosition } from "./card";
+import { type IconAppearance, IconTile } from "./icon-tile";
+import { Text } from "./text";
+
+interface TimelineRowProps extends PropsWithChildren, SegmentPosition {
+  appearance: IconAppearance;
+  title: string;
+  detail: string;
+  trailing: ReactNode;
+}
+
+/** A row whose icon is joined by a line to those of its neighbours. */
+export function TimelineRow({
+  appearance,
+  title,
+  detail,
+  trailing,
+  isFirst,
+  isLast,
+  children,
+}: TimelineRowProps): ReactElement {
+  return (
+    <View className={mergeClasses("flex-row gap-3", isFirst && "pt-3", isLast && "pb-3")}>
+      <View className="items-center">
+        <IconTile icon={appearance.icon} tone={appearance.tone} />
+        {!isLast && <View className="my-1 min-h-3 w-0.5 grow rounded-full bg-border" />}
+      </View>
+      <View className={mergeClasses("flex-1", !isLast && "pb-4")}>
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1">
+            <Text variant="label">{title}</Text>
+            <Text variant="secondary">{detail}</Text>
+          </View>
+          {trailing}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { type Toast, ToastContext } from "@/hooks/use-toast";
+
+import { ActionBanner } from "./banner";
+import { TopOverlay } from "./top-overlay";
+
+const TOAST_DURATION_MS = 8_000;
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation("app");
+  const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.title);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <TopOverlay>
+          <ActionBanner
+            icon={toast.icon}
+            tone={toast.tone}
+            title={toast.title}
+            message={toast.message}
+            actionLabel={toast.action?.label ?? t("general.ok")}
+            onPress={() => {
+              setToast(null);
+              toast.action?.onPress();
+            }}
+          />
+        </TopOverlay>
+      )}
+    </ToastContext>
+  );
+}

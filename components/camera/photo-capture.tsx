@@ -1,0 +1,107 @@
+import { type ReactElement, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { mergeClasses } from "@/common/presentation/merge-classes";
+import { MediaScreen } from "@/components/photo/media-screen";
+import { ZoomablePhoto } from "@/components/photo/zoomable-photo";
+import { ErrorBanner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Modal } from "@/components/ui/modal";
+import { useAppServices } from "@/hooks/app-context";
+import { useAction } from "@/hooks/use-action";
+import type { CameraHandle } from "@/lib/device/camera";
+import type { Picture } from "@/lib/device/photos";
+
+import { Viewfinder } from "./viewfinder";
+
+interface PhotoCaptureProps {
+  title: string;
+  acceptLabel?: string;
+  /** `onClose` follows it. */
+  onAccept: (picture: Picture) => void;
+  onClose: () => void;
+}
+
+/** Takes a photo or picks one from the library, then shows it for review. */
+export function PhotoCapture({ title, acceptLabel, onAccept, onClose }: PhotoCaptureProps): ReactElement {
+  const { t } = useTranslation("app");
+  const [picture, setPicture] = useState<Picture | null>(null);
+  return (
+    <Modal onClose={picture ? () => setPicture(null) : onClose}>
+      <MediaScreen title={picture ? t("camera.reviewTitle") : title} onClose={onClose}>
+        {picture ? (
+          <>
+            <ZoomablePhoto uri={picture.uri} />
+            <View className="flex-row gap-3 p-4">
+              <Button
+                label={t("camera.retake")}
+                variant="secondary"
+                className="flex-1"
+                onPress={() => setPicture(null)}
+              />
+              <Button
+                label={acceptLabel ?? t("camera.accept")}
+                className="flex-1"
+                onPress={() => {
+                  onAccept(picture);
+                  onClose();
+                }}
+              />
+            </View>
+          </>
+        ) : (
+          <PictureSource onPicture={setPicture} />
+        )}
+      </MediaScreen>
+    </Modal>
+  );
+}
+
+function PictureSource({ onPicture }: { onPicture: (picture: Picture) => void }): ReactElement {
+  const { t } = useTranslation("app");
+  const { photos } = useAppServices().device;
+  const cameraRef = useRef<CameraHandle>(null);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const capture = useAction(
+    async (source: "camera" | "library") => {
+      const picture = await (source === "camera"
+        ? cameraRef.current?.takePicture()
+        : photos.pickFromLibrary());
+      if (picture) onPicture(picture);
+    },
+    { successFeedback: "selection", hasInlineError: true },
+  );
+  const isShutterDisabled = !isCameraReady || capture.isPending;
+
+  return (
+    <>
+      <Viewfinder ref={cameraRef} onReady={() => setIsCameraReady(true)} />
+      <View className="gap-4 p-4">
+        {capture.isError && <ErrorBanner title={t("camera.captureFailed")} />}
+        <View className="flex-row items-center justify-between">
+          <IconButton
+            icon="photo-library"
+            label={t("camera.library")}
+            size="button"
+            onPress={() => capture.mutate("library")}
+          />
+          <Pressable
+            role="button"
+            aria-label={t("camera.shutter")}
+            disabled={isShutterDisabled}
+            onPress={() => capture.mutate("camera")}
+            className={mergeClasses(
+              "h-20 w-20 rounded-full border-4 border-onScrim p-1 active:opacity-60",
+              isShutterDisabled && "opacity-30",
+            )}
+          >
+            <View className="flex-1 rounded-full bg-brand" />
+          </Pressable>
+          <View className="w-[60px]" />
+        </View>
+      </View>
+    </>
+  );
+}

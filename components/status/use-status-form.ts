@@ -1,0 +1,61 @@
+import { useState } from "react";
+
+import type { DeliveryStatus, StopReason } from "@/common/api";
+import { getAllowedStatuses } from "@/common/delivery/status";
+import { DEFAULT_STOP_MINUTES } from "@/constants/stops";
+import { useAppServices } from "@/hooks/app-context";
+import { type Action, useAction } from "@/hooks/use-action";
+import { useDelivery } from "@/hooks/use-delivery";
+import type { Picture } from "@/lib/device/photos";
+
+interface StatusFormValues {
+  status?: DeliveryStatus;
+  stopReason?: StopReason;
+  stopDurationMinutes?: number;
+  note: string;
+  picture?: Picture;
+}
+
+export interface StatusFieldProps {
+  values: StatusFormValues;
+  onChange: (changes: Partial<StatusFormValues>) => void;
+}
+
+interface StatusForm {
+  values: StatusFormValues;
+  changeValues: StatusFieldProps["onChange"];
+  allowedStatuses: readonly DeliveryStatus[];
+  save: Action<void, void>;
+}
+
+export function createStopValues(stopReason?: StopReason): Partial<StatusFormValues> {
+  return { stopReason, stopDurationMinutes: (stopReason && DEFAULT_STOP_MINUTES[stopReason]) ?? undefined };
+}
+
+export function useStatusForm(isBreak: boolean): StatusForm {
+  const services = useAppServices();
+  const deliveryStatus = useDelivery()?.status ?? "UNLOADED";
+  const [baseStatus, setBaseStatus] = useState(deliveryStatus);
+  const [values, setValues] = useState<StatusFormValues>(
+    isBreak ? { note: "", status: "STOPPED", ...createStopValues("break") } : { note: "" },
+  );
+  const changeValues: StatusForm["changeValues"] = (changes) =>
+    setValues((current) => ({ ...current, ...changes }));
+
+  const save = useAction(
+    async () => {
+      const { status, note, picture, ...stop } = values;
+      if (!status) throw new Error("cannot save the status form: no status is selected");
+      await services.delivery.changeStatus({ to: status, note, picture, ...(status === "STOPPED" && stop) });
+    },
+    { successFeedback: "success", hasInlineError: true },
+  );
+
+  // A change by the operator replaces the options. The driver's own change must not, while the screen closes.
+  if (deliveryStatus !== baseStatus && !save.isPending && !save.isSuccess) {
+    setBaseStatus(deliveryStatus);
+    if (values.status !== "UNLOADED") changeValues({ status: undefined });
+  }
+
+  return { values, changeValues, allowedStatuses: getAllowedStatuses(baseStatus), save };
+}

@@ -24,7 +24,7 @@ func (i *itinerary) sortPoints() {
 	sorted := make([]apitypes.Point, 0, len(i.points))
 	for _, point := range others {
 		offsetKm := i.getMergeOffsetKm(point)
-		for len(alongRoute) > 0 && *alongRoute[0].RouteOffsetKm < offsetKm {
+		for len(alongRoute) > 0 && *alongRoute[0].RouteOffsetKm <= offsetKm {
 			sorted, alongRoute = append(sorted, alongRoute[0]), alongRoute[1:]
 		}
 		sorted = append(sorted, point)

@@ -3,6 +3,7 @@ package delivery
 import (
 	"cmp"
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,6 +11,9 @@ import (
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
 )
+
+// maxFirstFixDelay is the time after Start within which a phone tests its first fix against the geofences.
+const maxFirstFixDelay = 2 * time.Minute
 
 // SetPointState sets the state of a point, and records the time of its arrival or completion.
 func (s *Service) SetPointState(
@@ -51,8 +55,28 @@ func (s *Service) runPointCommand(
 		}
 		point := previous
 		apply(&point, change.ResolveTime(occurredAt))
+		if err := change.discardVisitAtStart(&point); err != nil {
+			return apitypes.Point{}, err
+		}
 		return point, change.savePoints([]apitypes.Point{previous}, []apitypes.Point{point})
 	})
+}
+
+// discardVisitAtStart returns a task to pending when the truck has left it only because the trip started there,
+// with earlier tasks still to come. The last task of a round trip then gets the time of the real arrival.
+func (c *Change) discardVisitAtStart(point *apitypes.Point) error {
+	startedAt := c.Delivery.StartedAt
+	isLeftUndone := point.Type == apitypes.PointTypeTask && point.State == apitypes.PointStateArrived && point.DepartedAt != nil
+	if !isLeftUndone || startedAt == nil || point.ArrivedAt.Sub(*startedAt).Abs() > maxFirstFixDelay {
+		return nil
+	}
+	points, err := LoadPoints(c.Tx, c.Delivery.ID)
+	if slices.ContainsFunc(points, func(other apitypes.Point) bool {
+		return other.SortIndex < point.SortIndex && other.Type == apitypes.PointTypeTask && other.State == apitypes.PointStatePending
+	}) {
+		setState(point, apitypes.PointStatePending, c.Now)
+	}
+	return err
 }
 
 func setState(point *apitypes.Point, state apitypes.PointState, at time.Time) {

@@ -34,7 +34,8 @@ func (c *Change) applyTransition(entry statusChange) error {
 func (c *Change) repeatStatus(entry statusChange) error {
 	row := c.Delivery
 	// An operator can start a delivery whose driver started it earlier without signal.
-	if row.Status == apitypes.DeliveryStatusInTransit && entry.OccurredAt.Before(*row.StartedAt) {
+	isEarlierStart := row.Status == apitypes.DeliveryStatusInTransit && entry.OccurredAt.Before(*row.StartedAt)
+	if isEarlierStart {
 		row.StartedAt = &entry.OccurredAt
 	}
 	if entry.endsWithDriving() {
@@ -47,7 +48,7 @@ func (c *Change) repeatStatus(entry statusChange) error {
 	if describesStop {
 		row.StopReason, row.StopUntil = entry.StopReason, entry.StopUntil
 	}
-	if describesStop || entry.hasAttachment() {
+	if isEarlierStart || describesStop || entry.hasAttachment() {
 		if err := c.recordStatusChange(entry); err != nil {
 			return err
 		}

@@ -34,6 +34,13 @@ func (s *Server) NewTruck() *Truck {
 	return &Truck{Position: RuralPosition, Heading: 270, clock: s.Clock}
 }
 
+// MustStartDriving starts a server with one started delivery, and returns that delivery and a truck.
+func MustStartDriving(t testing.TB, options ...func(*apitypes.DeliveryInput)) (*Delivery, *Truck) {
+	t.Helper()
+	server := NewServer(t)
+	return server.MustStartDelivery(t, options...), server.NewTruck()
+}
+
 // Drive returns one fix for the end of each FixInterval of duration.
 func (t *Truck) Drive(duration time.Duration, speedKmh float64) []apitypes.FixInput {
 	fixes := make([]apitypes.FixInput, duration/FixInterval)

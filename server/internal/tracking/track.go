@@ -16,8 +16,10 @@ import (
 	"kilopost/server/internal/pagination"
 )
 
+// MinGapDuration is the time without a fix beyond which a track has a gap.
+const MinGapDuration = 5 * time.Minute
+
 const (
-	minGapDuration           = 5 * time.Minute
 	simplifyToleranceDegrees = 15 / geo.MetersPerDegree
 	// Douglas-Peucker is quadratic on a zigzag, so it runs on chunks of this many vertices.
 	simplifyChunkSize = 500
@@ -92,7 +94,7 @@ func buildSegments(vertices []vertex) []apitypes.TrackSegment {
 	}
 	runStart := 0
 	for index := 1; index < len(vertices); index++ {
-		if vertices[index].At.Sub(vertices[index-1].At) > minGapDuration {
+		if vertices[index].At.Sub(vertices[index-1].At) > MinGapDuration {
 			appendSegment(vertices[runStart:index], false)
 			appendSegment(vertices[index-1:index+1], true)
 			runStart = index

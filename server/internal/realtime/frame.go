@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/oapi-codegen/runtime"
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
@@ -50,10 +51,11 @@ func parseFrame(content []byte) (clientFrame, error) {
 // decodeData applies the checks of an HTTP body to the data of a frame.
 func decodeData[Data any](frame clientFrame, schema *openapi3.SchemaRef) (Data, error) {
 	var data Data
-	if _, err := validation.ValidateJSON(frame.Data, schema.Value); err != nil {
+	value, err := validation.ValidateJSON(frame.Data, schema.Value)
+	if err != nil {
 		return data, err
 	}
-	if err := json.Unmarshal(frame.Data, &data); err != nil {
+	if err := runtime.BindJSONValue(value, &data); err != nil {
 		return data, apperror.New(apitypes.ErrorCodeInvalidRequest, "data of %s is invalid: %v", frame.Event, err)
 	}
 	return data, nil

@@ -1,0 +1,54 @@
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isOperatorPoint } from "@/common/delivery/points";
+import { joinDetails } from "@/common/format/join-details";
+import { ChatLink } from "@/components/chat/chat-link";
+import { MapCard } from "@/components/map/map-card";
+import { UnsentDataBanner } from "@/components/notices/unsent-data-banner";
+import { ShareReportButton } from "@/components/summary/share-report-button";
+import { StatusHistory } from "@/components/summary/status-history";
+import { TripFigures } from "@/components/summary/trip-figures";
+import { Button } from "@/components/ui/button";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useAppServices } from "@/hooks/app-context";
+import { useAction } from "@/hooks/use-action";
+import { useDelivery } from "@/hooks/use-delivery";
+import { useTripSummary } from "@/hooks/use-trip-summary";
+
+export function SummaryScreen(): ReactElement | null {
+  const { t } = useTranslation("app");
+  const services = useAppServices();
+  const delivery = useDelivery();
+  const { track, distanceKm } = useTripSummary();
+  const stops = useMemo(() => delivery?.points.filter(isOperatorPoint) ?? [], [delivery?.points]);
+  const close = useAction(() => services.delivery.closeDelivery());
+  if (!delivery) return null;
+
+  return (
+    <ScrollScreen
+      contentClassName="pb-1 pt-1"
+      header={
+        <ScreenHeader
+          title={t("summary.title")}
+          subtitle={joinDetails(delivery.code, t("summary.trackingStopped"))}
+          leading={<IconTile icon="check" tone="success" size="medium" />}
+        />
+      }
+      footer={
+        <>
+          <ShareReportButton delivery={delivery} />
+          <Button label={t("general.done")} isBusy={close.isPending} onPress={close.mutate} />
+        </>
+      }
+    >
+      <UnsentDataBanner />
+      {track.length > 0 && <MapCard accessibilityLabel={t("summary.map")} track={track} points={stops} />}
+      <TripFigures delivery={delivery} distanceKm={distanceKm} />
+      <ChatLink title={t("summary.openChat")} />
+      <StatusHistory delivery={delivery} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { Layer, Source } from "@vis.gl/react-maplibre";
+import { type ReactElement, useMemo } from "react";
+
+import type { RouteLine, TrackSegment } from "@/common/api";
+
+import { createFeature, createFeatureCollection } from "./geometry";
+import { useMapPalette } from "./map-palette";
+
+export interface RouteLayersProps {
+  routeLine?: RouteLine;
+  trackSegments?: readonly Pick<TrackSegment, "coordinates" | "isGap">[];
+}
+
+const ROUND_LINE = { "line-cap": "round", "line-join": "round" } as const;
+
+/** The planned route, and above it the driven track with its gaps dashed. */
+export function RouteLayers({ routeLine, trackSegments }: RouteLayersProps): ReactElement {
+  const palette = useMapPalette();
+  const route = useMemo(
+    () =>
+      createFeatureCollection(
+        routeLine?.length ? [createFeature({ type: "LineString", coordinates: routeLine })] : [],
+      ),
+    [routeLine],
+  );
+  const track = useMemo(
+    () =>
+      createFeatureCollection(
+        (trackSegments ?? []).map(({ coordinates, isGap }) =>
+          createFeature({ type: "LineString", coordinates }, { isGap }),
+        ),
+      ),
+    [trackSegments],
+  );
+  return (
+    <>
+      <Source id="route" type="geojson" data={route}>
+        <Layer
+          id="route"
+          type="line"
+          layout={ROUND_LINE}
+          paint={{ "line-color": palette.brand, "line-width": 4 }}
+        />
+      </Source>
+      <Source id="track" type="geojson" data={track}>
+        <Layer
+          id="track-casing"
+          type="line"
+          layout={ROUND_LINE}
+          paint={{ "line-color": palette.mapLand, "line-width": 6 }}
+        />
+        <Layer
+          id="track"
+          type="line"
+          filter={["!", ["get", "isGap"]]}
+          layout={ROUND_LINE}
+          paint={{ "line-color": palette.textSecondary, "line-width": 4 }}
+        />
+        <Layer
+          id="track-gaps"
+          type="line"
+          filter={["get", "isGap"]}
+          paint={{ "line-color": palette.textSecondary, "line-width": 3, "line-dasharray": [1.5, 1.5] }}
+        />
+      </Source>
+    </>
+  );
+}

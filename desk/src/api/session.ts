@@ -1,0 +1,73 @@
+import { create } from "zustand";
+
+import {
+  type DeskSession,
+  logInToDesk,
+  type LoginRequest,
+  logOutOfDesk,
+  refreshDeskSession,
+  type User,
+} from "@/common/api";
+import { type AccessTokenSource, createApiClient } from "@/common/api/api-client";
+import { isUnauthorizedError } from "@/common/api/api-error";
+
+import { CLIENT_OPTIONS, publicClient } from "./public-client";
+import { queryClient } from "./query-client";
+
+interface SessionState {
+  status: "unknown" | "signedOut" | "signedIn";
+  /** Stays set after a sign-out, so that the screens can render until they unmount. */
+  user?: User;
+  /** Held only in memory; the refresh token is in an HttpOnly cookie. */
+  accessToken?: string;
+}
+
+export const useSession = create<SessionState>(() => ({ status: "unknown" }));
+
+let pendingRefresh: Promise<string> | undefined;
+
+export const tokenSource: AccessTokenSource = {
+  getAccessToken: async () => useSession.getState().accessToken ?? tokenSource.refreshAccessToken(),
+  refreshAccessToken() {
+    pendingRefresh ??= requestAccessToken().finally(() => (pendingRefresh = undefined));
+    return pendingRefresh;
+  },
+};
+
+export const client = createApiClient({ ...CLIENT_OPTIONS, tokenSource });
+
+export function useCurrentUser(): User {
+  const user = useSession((session) => session.user);
+  if (!user) throw new Error("useCurrentUser requires a signed-in session");
+  return user;
+}
+
+export async function signIn(credentials: LoginRequest): Promise<void> {
+  const { data: session } = await logInToDesk({ client: publicClient, body: credentials });
+  queryClient.removeQueries();
+  storeSession(session);
+}
+
+export async function signOut(): Promise<void> {
+  await logOutOfDesk({ client: publicClient });
+  clearSession();
+}
+
+async function requestAccessToken(): Promise<string> {
+  try {
+    const { data: session } = await refreshDeskSession({ client: publicClient });
+    storeSession(session);
+    return session.accessToken;
+  } catch (error) {
+    if (isUnauthorizedError(error)) clearSession();
+    throw error;
+  }
+}
+
+function storeSession(session: DeskSession): void {
+  useSession.setState({ status: "signedIn", ...session });
+}
+
+function clearSession(): void {
+  useSession.setState({ status: "signedOut", accessToken: undefined });
+}

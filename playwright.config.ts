@@ -13,6 +13,7 @@ process.env.TEST_OUTPUT_DIRECTORY ??= `test-results/${process.pid}`;
 const buildProject = { testDir: "tests/support/playwright", timeout: BUILD_TIMEOUT_MS };
 
 export default defineConfig<ProjectOptions>({
+  globalSetup: "./tests/support/playwright/global-setup.ts",
   outputDir: process.env.TEST_OUTPUT_DIRECTORY,
   fullyParallel: true,
   workers: 2,

@@ -3,11 +3,10 @@ import { setTimeout as sleep } from "node:timers/promises";
 import NodeWebSocket from "ws";
 
 import type { LoginRequest } from "@/common/api";
-import { isBeforeStart } from "@/common/delivery/status";
 import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from "@/dev/device-fake";
+import { joinAndStartDelivery, signInDriver } from "@/dev/driver-actions";
 import { SAMPLE_PICTURE } from "@/dev/photos-fake";
 import type { AppServices } from "@/lib/create-app-services";
-import { requireActiveDelivery } from "@/lib/delivery/delivery-selectors";
 import type { DeviceLocation } from "@/lib/device/location";
 import type { Picture } from "@/lib/device/photos";
 
@@ -35,28 +34,13 @@ export class SimulatedDriver {
     return this.process.services;
   }
 
-  async signIn(credentials: LoginRequest): Promise<void> {
-    await this.services.ready;
-    await this.services.settings.updateSettings({ onboardingSeen: true });
-    await this.services.account.signIn(credentials);
+  signIn(credentials: LoginRequest): Promise<void> {
+    return signInDriver(this.services, credentials);
   }
 
   /** Joins, completes the checklist with `picture` for each photo, and starts. */
-  async startDelivery(code: string, picture: Picture = SAMPLE_PICTURE): Promise<void> {
-    const { delivery, store, sync } = this.services;
-    await delivery.joinDelivery(code);
-    const { status, checklist } = requireActiveDelivery(store.getState());
-    if (isBeforeStart(status)) {
-      for (const item of checklist.filter(({ done }) => !done)) {
-        await delivery.setChecklistItem({
-          itemId: item.id,
-          done: true,
-          picture: item.requiresPhoto ? picture : null,
-        });
-      }
-      await delivery.startDelivery();
-    }
-    await sync.sendNow();
+  startDelivery(code: string, picture: Picture = SAMPLE_PICTURE): Promise<void> {
+    return joinAndStartDelivery(this.services, code, picture);
   }
 
   /** Runs a location task for each location, with the clock advanced to its time. It ends early at `dispose`. */

@@ -1,0 +1,145 @@
+import type { Coordinate, Delivery } from "@/common/api";
+import { isOperatorPoint } from "@/common/delivery/points";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/constants/time";
+import type { AppServices } from "@/lib/create-app-services";
+import { selectTrackedDelivery } from "@/lib/delivery/delivery-selectors";
+import type { DeviceLocation } from "@/lib/device/location";
+import { findPositionAtOffset, type MeasuredRoute, measureRoute, projectOntoRoute } from "@/lib/geo/route";
+import { selectPosition } from "@/lib/tracking/tracking-selectors";
+
+import type { FakeDevice } from "./device-fake";
+import { ROUTES } from "./seed/routes";
+import { generateDrive, offsetPosition } from "./simulator/generate-trace";
+
+export const TRUCK_SPEED_KMH = 80;
+
+const SKIP_LOCATION_INTERVAL_MS = 10 * SECOND_MS;
+const SKIP_TASK_INTERVAL_MS = 5 * MINUTE_MS;
+const APPROACH_DISTANCE_M = 1_500;
+const HEADING_BASELINE_KM = 0.05;
+
+interface Journey {
+  deliveryId: string;
+  route: MeasuredRoute;
+  offsetKm: number;
+  /** When the truck was at `offsetKm`. */
+  timeMs: number;
+}
+
+/** Without a route line, the truck approaches the first point and then goes straight from point to point. */
+function selectDrivenLine({ routeLine, points }: Delivery): Coordinate[] {
+  if (routeLine.length > 0) return routeLine;
+  const operatorPoints = points.filter(isOperatorPoint);
+  if (!operatorPoints[0]) return ROUTES.durenAntwerp;
+  const start = offsetPosition(operatorPoints[0], { eastM: operatorPoints[0].radiusM + APPROACH_DISTANCE_M });
+  return [start, ...operatorPoints].map(({ lon, lat }) => [lon, lat]);
+}
+
+/** The end of a short drive to `offsetKm`, which gives the location its heading. */
+function createLocationAtOffset(route: MeasuredRoute, offsetKm: number): DeviceLocation | null {
+  const line = [offsetKm - HEADING_BASELINE_KM, offsetKm]
+    .flatMap((vertexOffsetKm) => findPositionAtOffset(route, vertexOffsetKm) ?? [])
+    .map(({ lon, lat }): Coordinate => [lon, lat]);
+  return generateDrive({ route: line, speedKmh: TRUCK_SPEED_KMH, startTimeMs: 0 }).at(-1) ?? null;
+}
+
+/**
+ * Carries a fake phone along its delivery's route. App and server refuse fixes that imply over 200 km/h or lie in
+ * the future, so the truck outruns real time only by catching up after `rewindClock`.
+ */
+export class SimulatedTruck {
+  private journey: Journey | null = null;
+  private currentSpeedKmh = 0;
+
+  constructor(
+    private readonly device: Pick<FakeDevice, "clock" | "location" | "permissions">,
+    private readonly store: Pick<AppServices["store"], "getState">,
+  ) {}
+
+  get speedKmh(): number {
+    return this.currentSpeedKmh;
+  }
+
+  get hasArrived(): boolean {
+    return this.journey !== null && this.journey.offsetKm >= this.journey.route.lengthKm;
+  }
+
+  /** How far the phone's clock is behind the present. */
+  get clockLagMs(): number {
+    return Math.max(0, Date.now() - this.device.clock.getTrueTimeMs());
+  }
+
+  setSpeed(speedKmh: number): void {
+    this.moveUntil(this.device.clock.getNowMs());
+    this.currentSpeedKmh = speedKmh;
+  }
+
+  /** Sets the clock `lagMs` behind the present. Call it before Start, since a fix must not predate the last one. */
+  rewindClock(lagMs: number): void {
+    this.device.clock.advanceTime(this.clockLagMs - lagMs);
+  }
+
+  /** Runs one location task at the current time. */
+  reportLocation(): Promise<void> {
+    return this.emitLocations([this.device.clock.getNowMs()]);
+  }
+
+  /** Drives at once, as far as `clockLagMs` allows. */
+  skipDistance(distanceKm: number, speedKmh = TRUCK_SPEED_KMH): Promise<void> {
+    return this.skipTime((distanceKm / speedKmh) * HOUR_MS, speedKmh);
+  }
+
+  /** Lets time pass at once, as far as `clockLagMs` allows; parked, unless `speedKmh` is given. */
+  async skipTime(durationMs: number, speedKmh = 0): Promise<void> {
+    const { clock } = this.device;
+    const previousSpeedKmh = this.speedKmh;
+    this.setSpeed(speedKmh);
+    for (
+      let remainingMs = Math.min(durationMs, this.clockLagMs);
+      remainingMs > 0;
+      remainingMs -= SKIP_TASK_INTERVAL_MS
+    ) {
+      const stepMs = Math.floor(Math.min(remainingMs, SKIP_TASK_INTERVAL_MS));
+      const startMs = clock.getNowMs();
+      const length = Math.ceil(stepMs / SKIP_LOCATION_INTERVAL_MS);
+      const timesMs = Array.from({ length }, (_item, index) => startMs + index * SKIP_LOCATION_INTERVAL_MS);
+      clock.advanceTime(stepMs);
+      await this.emitLocations([...timesMs, startMs + stepMs]);
+    }
+    this.setSpeed(previousSpeedKmh);
+  }
+
+  private async emitLocations(timesMs: number[]): Promise<void> {
+    const locations = timesMs.map((timeMs) => this.moveUntil(timeMs)).filter((location) => location !== null);
+    const { foregroundLocation, locationServices } = this.device.permissions.grants;
+    if (locations.length > 0 && foregroundLocation && locationServices)
+      await this.device.location.emitLocations(locations);
+  }
+
+  /** Returns null while no delivery is tracked. */
+  private moveUntil(timestampMs: number): DeviceLocation | null {
+    const journey = this.getJourney(timestampMs);
+    if (!journey) return null;
+    const { route } = journey;
+    const drivenKm = (this.speedKmh * (timestampMs - journey.timeMs)) / HOUR_MS;
+    journey.offsetKm = Math.min(journey.offsetKm + drivenKm, route.lengthKm);
+    journey.timeMs = timestampMs;
+
+    const location = createLocationAtOffset(route, journey.offsetKm);
+    return location && { ...location, speedKmh: this.hasArrived ? 0 : this.speedKmh, timestampMs };
+  }
+
+  /** A delivery that already has a position, as after a reload, continues from there. */
+  private getJourney(timeMs: number): Journey | null {
+    const state = this.store.getState();
+    const delivery = selectTrackedDelivery(state);
+    if (!delivery) return null;
+    if (this.journey?.deliveryId !== delivery.id) {
+      const route = measureRoute(selectDrivenLine(delivery));
+      const position = selectPosition(state);
+      const projection = position && projectOntoRoute(route, position, { fromKm: 0, toKm: route.lengthKm });
+      this.journey = { deliveryId: delivery.id, route, offsetKm: projection?.offsetKm ?? 0, timeMs };
+    }
+    return this.journey;
+  }
+}

@@ -1,6 +1,7 @@
-import { test as baseTest } from "@playwright/test";
+import { test as baseTest, type JSHandle, type Page } from "@playwright/test";
 import sirv from "sirv";
 
+import type { PreviewHandle } from "@/dev/preview/preview-handle";
 import { startHttpServer } from "@/dev/stack/http-server";
 
 import { logInOperator, type SignedInUser } from "../api";
@@ -18,6 +19,8 @@ interface TestFixtures extends ProjectOptions {
   /** A server with an empty database for each test. `baseURL` is its address. */
   server: TestServer;
   operator: SignedInUser;
+  /** Opens the phone app alone in `page`, filling its viewport. */
+  openPreview(page: Page): Promise<JSHandle<PreviewHandle>>;
 }
 
 interface WorkerFixtures {
@@ -54,6 +57,13 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   baseURL: ({ server }, provide) => provide(server.url),
 
   operator: async ({ server }, provide) => provide(await logInOperator(server.url)),
+
+  openPreview: ({ previewUrl, server }, provide) =>
+    provide(async (page) => {
+      await page.goto(`${previewUrl}/?app&server=${server.url}`);
+      await page.waitForFunction(() => window.kilopostPreview !== undefined);
+      return page.evaluateHandle(() => window.kilopostPreview!);
+    }),
 });
 
 export { expect } from "@playwright/test";

@@ -1,6 +1,6 @@
 import { addHours, startOfHour } from "date-fns";
 
-import type { ChecklistItemInput, Coordinate, DeliveryInput, PointInput } from "@/common/api";
+import type { ChecklistTemplateItem, Coordinate, DeliveryInput, PointInput } from "@/common/api";
 
 import { ROUTES } from "./routes";
 
@@ -17,11 +17,11 @@ export interface SampleDelivery {
   points: SamplePoint[];
 }
 
-const CHECKLIST: ChecklistItemInput[] = [
-  { label: "Tyres, lights and brakes checked" },
+export const SAMPLE_CHECKLIST: ChecklistTemplateItem[] = [
+  { label: "Tyres, lights and brakes checked", requiresPhoto: false },
   { label: "Cargo secured", requiresPhoto: true },
-  { label: "CMR note on board" },
-  { label: "Driver card in the tachograph" },
+  { label: "CMR note on board", requiresPhoto: false },
+  { label: "Driver card in the tachograph", requiresPhoto: false },
 ];
 
 function createTask(name: string, [lon, lat]: Coordinate, note: string, dueInHours?: number): SamplePoint {
@@ -40,7 +40,7 @@ export const SAMPLE_DELIVERIES = {
     vehiclePlate: "DN-KP 412",
     routeLine: ROUTES.durenAntwerp,
     points: [
-      createTask("Düren weighbridge", [6.474, 50.835], "Weigh the loaded truck and keep the ticket."),
+      createTask("Düren weighbridge", [6.447, 50.837], "Weigh the loaded truck and keep the ticket."),
       createPoi("Truck stop Zolder", [5.28, 50.99], "The fuel card works here."),
       createTask("Port of Antwerp, quay 730", [4.34, 51.3], "Show booking 5521 at the gate.", 4),
     ],
@@ -141,5 +141,5 @@ export function createDeliveryInput(sample: SampleDelivery, nowMs = Date.now()):
     ...point,
     dueAt: dueInHours === undefined ? null : addHours(startOfHour(nowMs), dueInHours).toISOString(),
   }));
-  return { ...sample, points, checklist: CHECKLIST };
+  return { ...sample, points, checklist: SAMPLE_CHECKLIST };
 }

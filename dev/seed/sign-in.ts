@@ -12,7 +12,7 @@ export interface SignedInUser {
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export function createPublicClient(serverUrl: string): ApiClient {
+function createPublicClient(serverUrl: string): ApiClient {
   return createApiClient({ baseUrl: serverUrl, timeoutMs: REQUEST_TIMEOUT_MS });
 }
 

@@ -9,10 +9,8 @@ import (
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/geo"
 	"kilopost/server/internal/i18n"
+	"kilopost/server/internal/tracking"
 )
-
-// maxExactCrossingInterval is the longest time between two fixes for which a crossing gets one time and not a range.
-const maxExactCrossingInterval = 5 * time.Minute
 
 func (r *tripReport) buildCrossingTable() table {
 	crossings := table{heading: r.getLabel("crossings.heading"), columns: []column{
@@ -31,7 +29,7 @@ func (r *tripReport) buildCrossingTable() table {
 }
 
 func (r *tripReport) buildCrossingTimeCell(crossing timedCrossing) cell {
-	if crossing.latestAt.Sub(crossing.earliestAt) <= maxExactCrossingInterval {
+	if crossing.latestAt.Sub(crossing.earliestAt) <= tracking.MinGapDuration {
 		return r.buildTimeCell(&crossing.latestAt)
 	}
 	return cell{
@@ -80,7 +78,7 @@ func (r *tripReport) listGaps() []apitypes.TrackSegment {
 	var gaps []apitypes.TrackSegment
 	trackedUntil := *r.header.StartedAt
 	appendUntrackedPeriod := func(endedAt time.Time) {
-		if endedAt.Sub(trackedUntil) > maxExactCrossingInterval {
+		if endedAt.Sub(trackedUntil) > tracking.MinGapDuration {
 			gaps = append(gaps, apitypes.TrackSegment{StartedAt: trackedUntil, EndedAt: endedAt})
 		}
 	}

@@ -2,19 +2,16 @@ package httpapi
 
 import "context"
 
-// ListDeliveries handles GET /deliveries.
 func (h *Handlers) ListDeliveries(ctx context.Context, request ListDeliveriesRequestObject) (ListDeliveriesResponseObject, error) {
 	page, err := h.Fleet.ListDeliveries(ctx, request.Params)
 	return ListDeliveries200JSONResponse(page), err
 }
 
-// GetFleetCounts handles GET /fleet/counts.
 func (h *Handlers) GetFleetCounts(ctx context.Context, request GetFleetCountsRequestObject) (GetFleetCountsResponseObject, error) {
 	counts, err := h.Fleet.CountDeliveries(ctx, request.Params.Query)
 	return GetFleetCounts200JSONResponse(counts), err
 }
 
-// ListFleetPositions handles GET /fleet/positions.
 func (h *Handlers) ListFleetPositions(
 	ctx context.Context, _ ListFleetPositionsRequestObject,
 ) (ListFleetPositionsResponseObject, error) {

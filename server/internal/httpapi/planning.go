@@ -6,7 +6,6 @@ import (
 	"kilopost/server/internal/planning"
 )
 
-// PreviewRoute handles POST /route-previews.
 func (h *Handlers) PreviewRoute(
 	_ context.Context, request PreviewRouteRequestObject,
 ) (PreviewRouteResponseObject, error) {
@@ -14,7 +13,6 @@ func (h *Handlers) PreviewRoute(
 	return PreviewRoute200JSONResponse(preview), err
 }
 
-// ListChecklistTemplates handles GET /checklist-templates.
 func (h *Handlers) ListChecklistTemplates(
 	ctx context.Context, _ ListChecklistTemplatesRequestObject,
 ) (ListChecklistTemplatesResponseObject, error) {
@@ -22,7 +20,6 @@ func (h *Handlers) ListChecklistTemplates(
 	return ListChecklistTemplates200JSONResponse{Items: templates}, err
 }
 
-// CreateChecklistTemplate handles POST /checklist-templates.
 func (h *Handlers) CreateChecklistTemplate(
 	ctx context.Context, request CreateChecklistTemplateRequestObject,
 ) (CreateChecklistTemplateResponseObject, error) {
@@ -30,14 +27,12 @@ func (h *Handlers) CreateChecklistTemplate(
 	return CreateChecklistTemplate201JSONResponse(template), err
 }
 
-// DeleteChecklistTemplate handles DELETE /checklist-templates/{id}.
 func (h *Handlers) DeleteChecklistTemplate(
 	ctx context.Context, request DeleteChecklistTemplateRequestObject,
 ) (DeleteChecklistTemplateResponseObject, error) {
 	return DeleteChecklistTemplate204Response{}, h.Planning.DeleteChecklistTemplate(ctx, request.ID)
 }
 
-// ListSavedLocations handles GET /saved-locations.
 func (h *Handlers) ListSavedLocations(
 	ctx context.Context, _ ListSavedLocationsRequestObject,
 ) (ListSavedLocationsResponseObject, error) {
@@ -45,7 +40,6 @@ func (h *Handlers) ListSavedLocations(
 	return ListSavedLocations200JSONResponse{Items: locations}, err
 }
 
-// CreateSavedLocation handles POST /saved-locations.
 func (h *Handlers) CreateSavedLocation(
 	ctx context.Context, request CreateSavedLocationRequestObject,
 ) (CreateSavedLocationResponseObject, error) {
@@ -53,7 +47,6 @@ func (h *Handlers) CreateSavedLocation(
 	return CreateSavedLocation201JSONResponse(location), err
 }
 
-// DeleteSavedLocation handles DELETE /saved-locations/{id}.
 func (h *Handlers) DeleteSavedLocation(
 	ctx context.Context, request DeleteSavedLocationRequestObject,
 ) (DeleteSavedLocationResponseObject, error) {

@@ -2,7 +2,6 @@ package httpapi
 
 import "context"
 
-// GetProgress handles GET /deliveries/{id}/progress.
 func (h *Handlers) GetProgress(ctx context.Context, request GetProgressRequestObject) (GetProgressResponseObject, error) {
 	row, err := h.Deliveries.Find(ctx, getPrincipal(ctx), request.ID)
 	if err != nil {

@@ -10,7 +10,6 @@ import (
 	"kilopost/server/internal/report"
 )
 
-// GetTripReport handles GET /deliveries/{id}/report.pdf.
 func (h *Handlers) GetTripReport(
 	ctx context.Context, request GetTripReportRequestObject,
 ) (GetTripReportResponseObject, error) {
@@ -30,7 +29,6 @@ func (h *Handlers) GetTripReport(
 	}, err
 }
 
-// ExportTrack handles GET /deliveries/{id}/track.gpx.
 func (h *Handlers) ExportTrack(
 	ctx context.Context, request ExportTrackRequestObject,
 ) (ExportTrackResponseObject, error) {
@@ -45,7 +43,6 @@ func (h *Handlers) ExportTrack(
 	}, err
 }
 
-// ExportDeliveries handles GET /deliveries.csv.
 func (h *Handlers) ExportDeliveries(
 	ctx context.Context, request ExportDeliveriesRequestObject,
 ) (ExportDeliveriesResponseObject, error) {

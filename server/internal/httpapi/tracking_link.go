@@ -2,7 +2,6 @@ package httpapi
 
 import "context"
 
-// ListTrackingLinks handles GET /deliveries/{id}/tracking-links.
 func (h *Handlers) ListTrackingLinks(
 	ctx context.Context, request ListTrackingLinksRequestObject,
 ) (ListTrackingLinksResponseObject, error) {
@@ -14,7 +13,6 @@ func (h *Handlers) ListTrackingLinks(
 	return ListTrackingLinks200JSONResponse{Items: links}, err
 }
 
-// CreateTrackingLink handles POST /deliveries/{id}/tracking-links.
 func (h *Handlers) CreateTrackingLink(
 	ctx context.Context, request CreateTrackingLinkRequestObject,
 ) (CreateTrackingLinkResponseObject, error) {
@@ -26,14 +24,12 @@ func (h *Handlers) CreateTrackingLink(
 	return CreateTrackingLink201JSONResponse(link), err
 }
 
-// RevokeTrackingLink handles DELETE /deliveries/{id}/tracking-links/{linkId}.
 func (h *Handlers) RevokeTrackingLink(
 	ctx context.Context, request RevokeTrackingLinkRequestObject,
 ) (RevokeTrackingLinkResponseObject, error) {
 	return RevokeTrackingLink204Response{}, h.TrackingLinks.RevokeLink(ctx, request.ID, request.LinkID)
 }
 
-// GetPublicTracking handles GET /tracking/{token}.
 func (h *Handlers) GetPublicTracking(
 	ctx context.Context, request GetPublicTrackingRequestObject,
 ) (GetPublicTrackingResponseObject, error) {

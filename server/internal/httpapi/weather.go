@@ -6,7 +6,6 @@ import (
 	"github.com/paulmach/orb"
 )
 
-// GetWeather handles GET /weather.
 func (h *Handlers) GetWeather(ctx context.Context, request GetWeatherRequestObject) (GetWeatherResponseObject, error) {
 	snapshot, err := h.Weather.GetSnapshot(ctx, orb.Point{request.Params.Lon, request.Params.Lat})
 	return GetWeather200JSONResponse(snapshot), err

@@ -10,13 +10,14 @@ import (
 
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/database"
 	"kilopost/server/internal/delivery"
 )
 
-// backlogAge separates a backlog from the fixes of a phone that is online, which sends them every minute.
-const backlogAge = 5 * time.Minute
+const maxBatchSize = 50
 
+// insertFixesSQL also saves the tracking state, which spares the hot path a round trip.
 const insertFixesSQL = `
 WITH inserted AS (
 	INSERT INTO position_fixes (delivery_id, driver_id, client_id, at, lat, lon, speed_kmh, heading, accuracy_m, segment_cm)
@@ -24,7 +25,7 @@ WITH inserted AS (
 		?::uuid[], ?::timestamptz[], ?::float8[], ?::float8[], ?::float8[], ?::float8[], ?::float8[], ?::integer[])
 	ON CONFLICT (delivery_id, client_id) DO NOTHING
 	RETURNING at, segment_cm
-)
+), saved AS (` + saveStateSQL + `)
 SELECT count(*), coalesce(sum(segment_cm), 0), min(at), max(at) FROM inserted`
 
 // insertResult describes the fixes of a batch that were not yet stored.
@@ -34,12 +35,20 @@ type insertResult struct {
 	firstAt, lastAt *time.Time
 }
 
+func (r insertResult) followsLastPosition(state delivery.TrackingState) bool {
+	return state.LastPositionAt == nil || r.firstAt.After(*state.LastPositionAt)
+}
+
 // StoreBatch stores a driver's fixes and device state. It skips each fix that is invalid, already stored, or dated
 // outside the driver's part of the trip.
 func (s *Service) StoreBatch(
 	ctx context.Context, principal account.Principal, deliveryID uuid.UUID, batch apitypes.FixBatch,
 ) (apitypes.FixBatchResult, error) {
 	var result apitypes.FixBatchResult
+	if batch.Fixes == nil || len(batch.Fixes) > maxBatchSize {
+		return result, apperror.New(apitypes.ErrorCodeInvalidRequest, "fixes must be an array of at most %d items", maxBatchSize).
+			WithField("/fixes")
+	}
 	err := s.deliveries.ApplyChange(ctx, principal, deliveryID, func(change *delivery.Change) error {
 		previousDistanceCm := change.Delivery.DistanceCm
 		storedCount, err := applyBatch(change, batch)
@@ -61,25 +70,17 @@ func (s *Service) StoreBatch(
 }
 
 func applyBatch(change *delivery.Change, batch apitypes.FixBatch) (storedCount int, err error) {
+	if batch.Device != nil && !change.IsLate() {
+		applyDeviceReport(&change.Delivery.TrackingState, *batch.Device, change.Now)
+	}
 	fixes, err := selectStorableFixes(change, batch.Fixes)
 	if err != nil {
 		return 0, err
 	}
-	inserted, err := extendTrack(change, fixes)
-	if err != nil {
-		return 0, err
+	if len(fixes) == 0 {
+		return 0, saveState(change)
 	}
-	state := &change.Delivery.TrackingState
-	if inserted.count > 0 && change.Now.Sub(*inserted.firstAt) > backlogAge {
-		state.BacklogReceivedAt = &change.Now
-	}
-	if inserted.count > 0 && !change.IsLate() {
-		state.LastSignalAt = &change.Now
-	}
-	if batch.Device != nil && !change.IsLate() {
-		applyDeviceReport(state, *batch.Device, change.Now)
-	}
-	return inserted.count, saveState(change)
+	return extendTrack(change, fixes)
 }
 
 func selectStorableFixes(change *delivery.Change, inputs []apitypes.FixInput) ([]Fix, error) {
@@ -100,39 +101,32 @@ func selectStorableFixes(change *delivery.Change, inputs []apitypes.FixInput) ([
 
 // extendTrack inserts sorted fixes. It measures them as if all were new and followed the last position, which is the
 // usual case and needs no read, and repairs the affected range when that was wrong.
-func extendTrack(change *delivery.Change, fixes []Fix) (insertResult, error) {
-	if len(fixes) == 0 {
-		return insertResult{}, nil
-	}
+func extendTrack(change *delivery.Change, fixes []Fix) (storedCount int, err error) {
 	state := &change.Delivery.TrackingState
-	extended := *state
+	previous := *state
 	for index := range fixes {
-		fixes[index].SegmentCm = advanceState(&extended, &fixes[index])
+		fixes[index].SegmentCm = advanceState(state, &fixes[index])
+		state.DistanceCm += fixes[index].SegmentCm
 	}
+	recordReception(change, fixes[0].At)
 	inserted, err := insertFixes(change, fixes)
-	if err != nil || inserted.count == 0 {
-		return inserted, err
+	if err != nil || (inserted.count == len(fixes) && inserted.followsLastPosition(previous)) {
+		return inserted.count, err
 	}
-	isAtEnd := state.LastPositionAt == nil || inserted.firstAt.After(*state.LastPositionAt)
-	if isAtEnd && inserted.count == len(fixes) {
-		*state = extended
-		state.DistanceCm += inserted.distanceCm
-		return inserted, nil
+
+	*state = previous
+	if inserted.count > 0 {
+		recordReception(change, *inserted.firstAt)
+		if err := repairTrack(change, inserted); err != nil {
+			return 0, err
+		}
 	}
-	if !isAtEnd {
-		state.TrackVersion++
-	}
-	correctionCm, err := repairSegments(change, *inserted.firstAt, *inserted.lastAt)
-	if err != nil {
-		return inserted, err
-	}
-	state.DistanceCm += inserted.distanceCm + correctionCm
-	return inserted, reloadLastPosition(change)
+	return inserted.count, saveState(change)
 }
 
 func insertFixes(change *delivery.Change, fixes []Fix) (insertResult, error) {
-	var result insertResult
-	err := change.Tx.Raw(insertFixesSQL, change.Delivery.ID, change.Principal.UserID,
+	params := []any{
+		change.Delivery.ID, change.Principal.UserID,
 		database.ToColumn(fixes, func(fix Fix) [16]byte { return fix.ClientID }),
 		database.ToColumn(fixes, func(fix Fix) time.Time { return fix.At }),
 		database.ToColumn(fixes, func(fix Fix) float64 { return fix.Lat }),
@@ -141,7 +135,10 @@ func insertFixes(change *delivery.Change, fixes []Fix) (insertResult, error) {
 		database.ToColumn(fixes, func(fix Fix) *float64 { return fix.Heading }),
 		database.ToColumn(fixes, func(fix Fix) *float64 { return fix.AccuracyM }),
 		database.ToColumn(fixes, func(fix Fix) int64 { return fix.SegmentCm }),
-	).Row().Scan(&result.count, &result.distanceCm, &result.firstAt, &result.lastAt)
+	}
+	var result insertResult
+	err := change.Tx.Raw(insertFixesSQL, append(params, listStateParams(change.Delivery)...)...).
+		Row().Scan(&result.count, &result.distanceCm, &result.firstAt, &result.lastAt)
 	if err != nil {
 		return result, fmt.Errorf("insert %d fixes for delivery %s: %w", len(fixes), change.Delivery.ID, err)
 	}

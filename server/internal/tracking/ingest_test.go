@@ -60,6 +60,28 @@ func TestInvalidFixIsSkippedWithoutFailingItsBatch(t *testing.T) {
 	}
 }
 
+func TestBatchNeedsAnArrayOfAtMost50Fixes(t *testing.T) {
+	t.Parallel()
+	trip, truck := apitest.MustStartDriving(t)
+
+	for _, fixes := range []any{nil, "none", truck.Park(51 * apitest.FixInterval)} {
+		response := trip.Driver.Post(t, trip.Path+"/fixes", map[string]any{"fixes": fixes})
+
+		apitest.RequireError(t, response, apitypes.ErrorCodeInvalidRequest)
+	}
+}
+
+func TestClientIDAloneIdentifiesAFix(t *testing.T) {
+	t.Parallel()
+	trip, truck := apitest.MustStartDriving(t)
+	fixes := truck.Drive(time.Minute, 80)
+	fixes[1].ClientID = fixes[0].ClientID
+
+	result := trip.MustSendFixes(t, fixes...)
+
+	assert.Equal(t, apitypes.FixBatchResult{StoredCount: 1, SkippedCount: 1}, result)
+}
+
 func TestNegativeMeasurementsAreUnknown(t *testing.T) {
 	t.Parallel()
 	trip, truck := apitest.MustStartDriving(t)

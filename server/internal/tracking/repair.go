@@ -28,6 +28,20 @@ const deleteLaterFixesSQL = `
 WITH deleted AS (DELETE FROM position_fixes WHERE delivery_id = ? AND at > ? RETURNING segment_cm)
 SELECT coalesce(sum(segment_cm), 0) FROM deleted`
 
+// repairTrack brings the tracking state from before a batch up to date with its late or partly repeated fixes.
+func repairTrack(change *delivery.Change, inserted insertResult) error {
+	state := &change.Delivery.TrackingState
+	if !inserted.followsLastPosition(*state) {
+		state.TrackVersion++
+	}
+	correctionCm, err := repairSegments(change, *inserted.firstAt, *inserted.lastAt)
+	if err != nil {
+		return err
+	}
+	state.DistanceCm += inserted.distanceCm + correctionCm
+	return reloadLastPosition(change)
+}
+
 // repairSegments measures the segments that start or end within a time range again, and returns the change of their sum.
 func repairSegments(change *delivery.Change, firstAt, lastAt time.Time) (correctionCm int64, err error) {
 	deliveryID := change.Delivery.ID

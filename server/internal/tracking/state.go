@@ -15,6 +15,8 @@ const (
 	// A truck is stationary by displacement, not by speed: a parked phone often reports 0.4 km/h or none.
 	stationaryRadiusCm = 200 * centimetersPerMeter
 	maxStationaryGap   = 15 * time.Minute
+	// backlogAge separates a backlog from the fixes of a phone that is online, which sends them every minute.
+	backlogAge = 5 * time.Minute
 )
 
 const saveStateSQL = `
@@ -40,6 +42,16 @@ func advanceState(state *delivery.TrackingState, fix *Fix) (segmentCm int64) {
 	return segmentCm
 }
 
+// recordReception notes that new fixes arrived, the oldest of them dated firstAt.
+func recordReception(change *delivery.Change, firstAt time.Time) {
+	if change.Now.Sub(firstAt) > backlogAge {
+		change.Delivery.BacklogReceivedAt = &change.Now
+	}
+	if !change.IsLate() {
+		change.Delivery.LastSignalAt = &change.Now
+	}
+}
+
 func applyDeviceReport(state *delivery.TrackingState, report apitypes.DeviceReport, now time.Time) {
 	state.BatteryPercent, state.Charging, state.DeviceReportedAt = nil, report.Charging, &now
 	if percent := keepInRange(report.BatteryPercent, maxBatteryPercent); percent != nil {
@@ -49,14 +61,19 @@ func applyDeviceReport(state *delivery.TrackingState, report apitypes.DeviceRepo
 	state.LocationEnabled = cmp.Or(report.LocationEnabled, state.LocationEnabled)
 }
 
-func saveState(change *delivery.Change) error {
-	row := change.Delivery
-	err := change.Tx.Exec(saveStateSQL, row.DistanceCm, row.TrackVersion, row.LastSignalAt, row.BacklogReceivedAt,
+// listStateParams returns the parameters of saveStateSQL.
+func listStateParams(row *delivery.Delivery) []any {
+	return []any{
+		row.DistanceCm, row.TrackVersion, row.LastSignalAt, row.BacklogReceivedAt,
 		row.LastLat, row.LastLon, row.LastSpeedKmh, row.LastHeading, row.LastAccuracyM, row.LastPositionAt,
 		row.StationaryLat, row.StationaryLon, row.StationarySince,
-		row.BatteryPercent, row.Charging, row.LocationEnabled, row.DeviceReportedAt, row.ID).Error
-	if err != nil {
-		return fmt.Errorf("update tracking state of delivery %s: %w", row.ID, err)
+		row.BatteryPercent, row.Charging, row.LocationEnabled, row.DeviceReportedAt, row.ID,
+	}
+}
+
+func saveState(change *delivery.Change) error {
+	if err := change.Tx.Exec(saveStateSQL, listStateParams(change.Delivery)...).Error; err != nil {
+		return fmt.Errorf("update tracking state of delivery %s: %w", change.Delivery.ID, err)
 	}
 	return nil
 }

@@ -25,6 +25,8 @@ function createNodeProject(displayName, options) {
     transform: {
       "\\.[jt]sx?$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"], caller }],
     },
+    // These packages ship only ES modules.
+    transformIgnorePatterns: ["/node_modules/(?!(get-port|p-map)/)"],
     ...options,
   };
 }
@@ -60,7 +62,10 @@ module.exports = {
         ],
       }),
     ),
-    createNodeProject("sync", { ...serverOptions, testMatch: ["<rootDir>/tests/sync/**/*.test.ts"] }),
+    createNodeProject("sync", {
+      ...serverOptions,
+      testMatch: ["<rootDir>/tests/{sync,stored-data}/**/*.test.ts"],
+    }),
     ...platforms.map((platform) =>
       createPhoneProject(platform, {
         ...serverOptions,
@@ -71,6 +76,7 @@ module.exports = {
         moduleNameMapper: { ...moduleNameMapper, "^axios$": require.resolve("axios") },
       }),
     ),
+    createNodeProject("faults", { testMatch: ["<rootDir>/tests/faults/**/*.test.ts"] }),
     createNodeProject("native", { testMatch: ["<rootDir>/tests/native/**/*.test.ts"] }),
   ],
 };

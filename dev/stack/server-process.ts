@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 
@@ -36,7 +36,7 @@ export async function startServer(
   { binaryPath, environment }: ServerCommand,
   url: string,
   onLogLine: (line: string) => void,
-): Promise<ServerProcess> {
+): Promise<ServerProcess & { child: ChildProcess }> {
   const child = spawn(binaryPath, ["serve"], { env: { ...process.env, ...environment } });
   const terminateChild = (): boolean => child.kill();
   process.once("exit", terminateChild);
@@ -68,7 +68,7 @@ export async function startServer(
     await stopServer();
     throw error;
   }
-  return { exited, stop: stopServer };
+  return { child, exited, stop: stopServer };
 }
 
 export function isUrlAnswering(url: string): Promise<boolean> {

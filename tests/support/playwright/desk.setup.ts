@@ -1,18 +1,7 @@
 import { test as setUp } from "@playwright/test";
 
-import { runProgram } from "@/dev/stack/run-program";
+import { buildDesk } from "@/dev/stack/build-desk";
 
 import { getBuildPath } from "../test-run";
 
-setUp("build the desk", async () => {
-  await runProgram("npm", [
-    "run",
-    "build",
-    "-w",
-    "desk",
-    "--",
-    "--outDir",
-    getBuildPath("desk"),
-    "--emptyOutDir",
-  ]);
-});
+setUp("build the desk", () => buildDesk(getBuildPath("desk")));

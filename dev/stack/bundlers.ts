@@ -23,7 +23,13 @@ export function startBundlers({ ports }: Settings, addresses: Addresses): Server
         name: "preview",
         command: `npx expo start --web --port ${ports.preview}`,
         cwd: PREVIEW_DIRECTORY,
-        env: { ...EXPO_ENVIRONMENT, BROWSER: "none", EXPO_PUBLIC_SERVER_URL: addresses.serverUrl },
+        env: {
+          ...EXPO_ENVIRONMENT,
+          BROWSER: "none",
+          EXPO_PUBLIC_SERVER_URL: addresses.serverUrl,
+          // Metro cannot serve a lazy import, such as MapLibre's, from outside the project directory.
+          EXPO_NO_METRO_LAZY: "1",
+        },
       },
     ],
     { cwd: ROOT_DIRECTORY, killOthersOn: ["success", "failure"] },

@@ -117,7 +117,10 @@ export class FixQueue {
 
   private thinFixes(): void {
     const keptFixes = new Set(dropEverySecond(this.chunks.flatMap((chunk) => chunk.fixes)));
-    for (const chunk of this.chunks) chunk.fixes = chunk.fixes.filter((fix) => keptFixes.has(fix));
+    for (const chunk of this.chunks) {
+      chunk.fixes = chunk.fixes.filter((fix) => keptFixes.has(fix));
+      if (chunk.fixes.length === 0) this.dirtyChunks.add(chunk);
+    }
     this.thinnedChunks = [...this.chunks];
   }
 

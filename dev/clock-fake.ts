@@ -34,4 +34,15 @@ export class FakeClock implements Clock {
       stopRealInterval();
     };
   }
+
+  startTimeout(callback: () => void, delayMs: number): Unsubscribe {
+    if (this.startTimeMs === undefined) return systemClock.startTimeout(callback, delayMs);
+    const dueAtMs = this.getTrueTimeMs() + delayMs;
+    const unsubscribe = this.advances.subscribe(() => {
+      if (this.getTrueTimeMs() < dueAtMs) return;
+      unsubscribe();
+      callback();
+    });
+    return unsubscribe;
+  }
 }

@@ -4,6 +4,7 @@ export interface Clock {
   /** The phone's own time, which can be wrong. */
   getNowMs(): number;
   startInterval(callback: () => void, intervalMs: number): Unsubscribe;
+  startTimeout(callback: () => void, delayMs: number): Unsubscribe;
 }
 
 export const systemClock: Clock = {
@@ -11,5 +12,9 @@ export const systemClock: Clock = {
   startInterval(callback, intervalMs) {
     const timer = setInterval(callback, intervalMs);
     return () => clearInterval(timer);
+  },
+  startTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
   },
 };

@@ -4,7 +4,12 @@ import type { Runtime } from "@/lib/runtime/runtime";
 import { getNotificationTranslator } from "./notifier";
 
 type TrackingTopic =
-  "trackingStopped" | "breakPrompt" | "unsentData" | "assignmentEnded" | "deliveryCancelled";
+  | "trackingStopped"
+  | "breakPrompt"
+  | "unsentData"
+  | "sessionExpired"
+  | "assignmentEnded"
+  | "deliveryCancelled";
 
 /** The topic is the notification's ID, so there is at most one of each. */
 export function createTrackingNotification(runtime: Runtime, topic: TrackingTopic): LocalNotification {

@@ -29,6 +29,17 @@ export function watchAssignmentEnd(runtime: Runtime): Unsubscribe {
   );
 }
 
+export function watchSessionExpiry(runtime: Runtime): Unsubscribe {
+  return runtime.store.subscribe(
+    (state) => state.isSessionExpired,
+    (isExpired) => {
+      const notification = createTrackingNotification(runtime, "sessionExpired");
+      if (!isExpired) cancelNotification(runtime, notification.id);
+      else if (!runtime.store.getState().isForeground) showNotification(runtime, notification);
+    },
+  );
+}
+
 export function watchRejections(runtime: Runtime): Unsubscribe {
   return runtime.store.subscribe(
     (state) => state.rejections,

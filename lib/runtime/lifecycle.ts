@@ -10,6 +10,7 @@ import {
   watchAssignmentEnd,
   watchBreakPrompt,
   watchRejections,
+  watchSessionExpiry,
   watchUnsentData,
 } from "@/lib/notifications/watch-trip-notices";
 import { deleteOrphanedPhotos, watchOutboxPhotos } from "@/lib/outbox/photo-cleanup";
@@ -31,6 +32,7 @@ const STATE_WATCHERS = [
   watchBreakPrompt,
   watchAssignmentEnd,
   watchRejections,
+  watchSessionExpiry,
   watchUnsentData,
   watchOutboxPhotos,
 ];
@@ -62,19 +64,23 @@ export class AppLifecycle {
   }
 
   /** The location task. */
-  async handleLocations(locations: DeviceLocation[]): Promise<void> {
-    await this.loadApp();
-    if (this.runtime.store.getState().loadState !== "loaded") return;
-    await this.recordLocations(locations);
-    if (locations.length > 0) await this.tracking.postponeWatchdog();
-    await waitWithinBudget(this.runSyncCycle(), TASK_BUDGET_MS);
-    await this.tracking.stopIfEnded();
+  handleLocations(locations: DeviceLocation[]): Promise<void> {
+    return waitWithinBudget(this.runtime.device.clock, this.runLocationTask(locations), TASK_BUDGET_MS);
   }
 
   async stopApp(): Promise<void> {
     await this.loading;
     for (const unsubscribe of this.subscriptions) unsubscribe();
     await this.scheduler.stopJobs();
+  }
+
+  private async runLocationTask(locations: DeviceLocation[]): Promise<void> {
+    await this.loadApp();
+    if (this.runtime.store.getState().loadState !== "loaded") return;
+    await this.recordLocations(locations);
+    if (locations.length > 0) await this.tracking.postponeWatchdog();
+    await this.runSyncCycle();
+    await this.tracking.stopIfEnded();
   }
 
   private async startApp(): Promise<void> {

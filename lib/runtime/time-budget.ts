@@ -1,8 +1,9 @@
+import type { Clock } from "@/lib/device/clock";
+
 /** Waits until `operation` settles or `budgetMs` has passed. The operation is not cancelled. */
-export async function waitWithinBudget(operation: Promise<unknown>, budgetMs: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise((resolve) => {
-    timer = setTimeout(resolve, budgetMs);
+export function waitWithinBudget(clock: Clock, operation: Promise<void>, budgetMs: number): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const cancelTimeout = clock.startTimeout(resolve, budgetMs);
+    void operation.then(resolve, reject).finally(cancelTimeout);
   });
-  await Promise.race([operation, timeout]).finally(() => clearTimeout(timer));
 }

@@ -66,7 +66,7 @@ export function offsetPosition(
   };
 }
 
-export function calculateHeading(from: LatLon, to: LatLon): number {
+function calculateHeading(from: LatLon, to: LatLon): number {
   const radians = Math.atan2((to.lon - from.lon) * calculateLonScale(from), to.lat - from.lat);
   return ((radians * 180) / Math.PI + 360) % 360;
 }

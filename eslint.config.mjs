@@ -36,6 +36,8 @@ export default defineConfig([
       ],
       "max-lines": ["error", 300],
       "no-nested-ternary": "error",
+      // It reports only what the React Compiler would skip, and no build here uses that compiler.
+      "react-hooks/incompatible-library": "off",
     },
     settings: { "import/internal-regex": "^@/" },
   },

@@ -2,12 +2,14 @@ package httpapi
 
 import (
 	"context"
+	"fmt"
 	"regexp"
 	"strings"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gofiber/fiber/v3"
+	"golang.org/x/sync/semaphore"
 
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
@@ -23,8 +25,9 @@ var fiberParameterPattern = regexp.MustCompile(`:(\w+)`)
 // contractRouter puts an operationGuard before each handler that the generated code registers.
 type contractRouter struct {
 	fiber.Router
-	contract *openapi3.T
-	accounts *account.Service
+	contract   *openapi3.T
+	accounts   *account.Service
+	bodyBudget *semaphore.Weighted
 }
 
 func (r contractRouter) Get(path string, handler any, _ ...any) fiber.Router {
@@ -49,7 +52,7 @@ func (r contractRouter) Delete(path string, handler any, _ ...any) fiber.Router 
 
 func (r contractRouter) addOperation(method, path string, handler any) fiber.Router {
 	operation := r.contract.Paths.Value(fiberParameterPattern.ReplaceAllString(path, "{$1}")).GetOperation(method)
-	guard := operationGuard{operation: operation, accounts: r.accounts}
+	guard := operationGuard{operation: operation, accounts: r.accounts, bodyBudget: r.bodyBudget}
 	return r.Add([]string{method}, path, guard.enforceContract, handler)
 }
 
@@ -66,8 +69,9 @@ func getRequiredRole(operation *openapi3.Operation) apitypes.Role {
 
 // operationGuard enforces the security, role, size limit and schemas of one operation.
 type operationGuard struct {
-	operation *openapi3.Operation
-	accounts  *account.Service
+	operation  *openapi3.Operation
+	accounts   *account.Service
+	bodyBudget *semaphore.Weighted
 }
 
 func (g operationGuard) enforceContract(c fiber.Ctx) error {
@@ -82,6 +86,12 @@ func (g operationGuard) enforceContract(c fiber.Ctx) error {
 	// The generated binding checks the path parameters.
 	if err := validation.ValidateQuery(ctx, string(c.Request().URI().QueryString()), g.operation.Parameters); err != nil {
 		return err
+	}
+	if byteCount := countBudgetedBytes(c, g.operation.OperationID); byteCount > 0 {
+		if err := g.reserveBodyMemory(ctx, byteCount); err != nil {
+			return err
+		}
+		defer g.bodyBudget.Release(byteCount)
 	}
 	if err := g.validateBody(c); err != nil {
 		return err
@@ -111,6 +121,15 @@ func (g operationGuard) authorizeCaller(ctx context.Context, authorization strin
 	return principal, nil
 }
 
+func (g operationGuard) reserveBodyMemory(ctx context.Context, byteCount int64) error {
+	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
+	defer cancel()
+	if err := g.bodyBudget.Acquire(ctx, byteCount); err != nil {
+		return fmt.Errorf("wait for memory for a body of %d bytes: %w", byteCount, err)
+	}
+	return nil
+}
+
 // validateBody buffers the body, and checks a JSON body against its schema.
 func (g operationGuard) validateBody(c fiber.Ctx) error {
 	if g.operation.RequestBody == nil {
@@ -125,6 +144,10 @@ func (g operationGuard) validateBody(c fiber.Ctx) error {
 	body, err := bufferBody(c, g.operation.OperationID)
 	if err != nil || mediaTypeName != fiber.MIMEApplicationJSON {
 		return err
+	}
+	// A fix batch is the hot path, and its handler checks every value. Typed binding alone parses it in one pass.
+	if g.operation.OperationID == "sendFixes" {
+		return validation.ValidateJSONText(body)
 	}
 	value, err := validation.ValidateJSON(body, mediaType.Schema.Value)
 	if err != nil {

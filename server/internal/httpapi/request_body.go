@@ -18,6 +18,8 @@ const (
 	multipartOverheadBytes = 16 << 10
 	// maxDiscardedBytes is the size up to which the rest of a refused body is read.
 	maxDiscardedBytes = 32 << 20
+	// largeBodyBudgetBytes bounds the total size of the large bodies that are in memory at one time.
+	largeBodyBudgetBytes = 64 << 20
 )
 
 type bodyLimit struct {
@@ -41,6 +43,20 @@ var (
 
 func (l bodyLimit) newExceededError() error {
 	return apperror.New(l.errorCode, "request body exceeds %d bytes", l.maxBytes)
+}
+
+// countBudgetedBytes returns how much of largeBodyBudgetBytes a request needs. A small body needs none, and a body
+// of unknown length needs its limit.
+func countBudgetedBytes(c fiber.Ctx, operationID string) int64 {
+	limitBytes := largeBodyLimits[operationID].maxBytes
+	switch declaredBytes := c.Request().Header.ContentLength(); {
+	case declaredBytes < 0:
+		return int64(limitBytes)
+	case declaredBytes > defaultBodyLimit.maxBytes && declaredBytes <= limitBytes:
+		return int64(declaredBytes)
+	default:
+		return 0
+	}
 }
 
 // bufferBody replaces the request's body stream with its content, within the operation's limit.

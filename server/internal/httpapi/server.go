@@ -13,6 +13,7 @@ import (
 	"github.com/gofiber/fiber/v3/middleware/cors"
 	recoverer "github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/prometheus/client_golang/prometheus"
+	"golang.org/x/sync/semaphore"
 
 	"kilopost/server/api"
 )
@@ -53,6 +54,8 @@ func NewServer(handlers *Handlers, logger *slog.Logger, registry prometheus.Regi
 		WriteTimeout:   transferTimeout,
 		IdleTimeout:    idleTimeout,
 		ReadBufferSize: maxHeaderBytes,
+		// Each truck keeps a connection open and idle, which then holds no buffers.
+		ReduceMemoryUsage: true,
 		// Streaming defers a body until its sender is authorized and the operation's own limit is known.
 		StreamRequestBody: true,
 		BodyLimit:         defaultBodyLimit.maxBytes,
@@ -76,7 +79,10 @@ func NewServer(handlers *Handlers, logger *slog.Logger, registry prometheus.Regi
 	app.Get("/ws", handlers.Hub.NewHandler())
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed, Next: isPDFRequest}))
 
-	router := contractRouter{Router: app, contract: contract, accounts: handlers.Accounts}
+	router := contractRouter{
+		Router: app, contract: contract, accounts: handlers.Accounts,
+		bodyBudget: semaphore.NewWeighted(largeBodyBudgetBytes),
+	}
 	RegisterHandlers(router, NewStrictHandler(handlers, nil))
 	return &Server{app: app, logger: logger}, mountDesk(app, handlers.Config)
 }

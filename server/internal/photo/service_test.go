@@ -7,6 +7,7 @@ import (
 	"os"
 	"path"
 	"path/filepath"
+	"sync"
 	"testing"
 	"time"
 
@@ -82,6 +83,23 @@ func TestRefusedUploadNamesItsCauseAndLeavesNoFile(t *testing.T) {
 	}
 
 	assert.Empty(t, listStoredFiles(t, trip.Server))
+}
+
+func TestConcurrentUploadsBeyondTheMemoryBudgetAreAllProcessed(t *testing.T) {
+	t.Parallel()
+	trip := apitest.NewServer(t).MustStartDelivery(t)
+	file := make([]byte, photo.MaxFileBytes)
+
+	responses := make([]apitest.Response, 16)
+	var uploads sync.WaitGroup
+	for index := range responses {
+		uploads.Go(func() { responses[index] = trip.Driver.UploadPhoto(t, trip.ID, uuid.New(), file) })
+	}
+	uploads.Wait()
+
+	for _, response := range responses {
+		apitest.RequireError(t, response, apitypes.ErrorCodePhotoNotImage)
+	}
 }
 
 func TestUploadSucceedsOnRetryAfterAWriteFailure(t *testing.T) {

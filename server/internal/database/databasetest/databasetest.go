@@ -22,7 +22,7 @@ import (
 	"kilopost/server/migrations"
 )
 
-// PoolSize is small, so that parallel tests fit in PostgreSQL's default of 100 connections.
+// PoolSize is the number of connections of a pool under test.
 const PoolSize = 4
 
 const defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"
@@ -37,6 +37,7 @@ func Create(t testing.TB) string {
 // CreateAtVersion is Create with only the migrations up to version. Version 0 is an empty database.
 func CreateAtVersion(t testing.TB, version int64) string {
 	t.Helper()
+	acquireSlot(t)
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultServerURL))
 	require.NoError(t, err, "parse TEST_DATABASE_URL")
 	password, _ := serverURL.User.Password()

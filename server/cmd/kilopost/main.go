@@ -7,8 +7,6 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
-	"os/signal"
-	"syscall"
 	_ "time/tzdata" // Reports name IANA time zones, also on hosts without a time zone database.
 
 	"github.com/caarlos0/env/v11"
@@ -20,10 +18,7 @@ import (
 )
 
 func main() {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := newRootCommand().Run(ctx, os.Args)
-	stop()
-	if err != nil {
+	if err := newRootCommand().Run(context.Background(), os.Args); err != nil {
 		fmt.Fprintln(os.Stderr, "kilopost:", err)
 		os.Exit(1)
 	}
@@ -61,7 +56,8 @@ func withApplication(action func(context.Context, *cli.Command, *application.App
 		if err != nil {
 			return err
 		}
-		slog.SetDefault(slog.New(slog.NewJSONHandler(command.Root().ErrWriter, &slog.HandlerOptions{Level: settings.LogLevel})))
+		logHandler := slog.NewJSONHandler(command.Root().ErrWriter, &slog.HandlerOptions{Level: settings.LogLevel})
+		slog.SetDefault(slog.New(logHandler))
 
 		app, err := application.New(settings, clockwork.NewRealClock(), slog.Default())
 		if err != nil {

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"os/signal"
+	"syscall"
 
 	"github.com/urfave/cli/v3"
 	"golang.org/x/sync/errgroup"
@@ -13,6 +15,9 @@ import (
 )
 
 func runServer(ctx context.Context, _ *cli.Command, app *application.Application) error {
+	ctx, stop := signal.NotifyContext(ctx, syscall.SIGINT, syscall.SIGTERM)
+	defer stop()
+
 	settings := app.Handlers.Config
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return listenAndServe(ctx, "HTTP_ADDRESS", settings.HTTPAddress, app.Serve) })

@@ -35,7 +35,10 @@ function createPhoneProject(platform, options) {
   return {
     ...sharedOptions,
     preset: `jest-expo/${platform}`,
-    setupFilesAfterEnv: ["<rootDir>/tests/support/jest/library-mocks.ts"],
+    setupFilesAfterEnv: [
+      "<rootDir>/tests/support/jest/library-mocks.ts",
+      "<rootDir>/tests/support/jest/testing-library.ts",
+    ],
     ...options,
   };
 }

@@ -67,7 +67,7 @@ module.exports = {
     ),
     createNodeProject("sync", {
       ...serverOptions,
-      testMatch: ["<rootDir>/tests/{sync,stored-data}/**/*.test.ts"],
+      testMatch: ["<rootDir>/tests/{dev-tools,stored-data,sync}/**/*.test.ts"],
     }),
     ...platforms.map((platform) =>
       createPhoneProject(platform, {

@@ -35,13 +35,19 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     throw new Error(`${name} must be a port from 1 to ${MAX_PORT}, but is "${environment[name]}".`);
   }
 
-  const databaseUrl = environment.DATABASE_URL || DEFAULT_DATABASE_URL;
-  const redisUrl = environment.REDIS_URL || DEFAULT_REDIS_URL;
+  function parseUrl(name: string, defaultUrl: string): string {
+    const url = environment[name] || defaultUrl;
+    if (URL.canParse(url)) return url;
+    throw new Error(`${name} must be a URL like the one in .env.example.`);
+  }
+
+  const databaseUrl = parseUrl("DATABASE_URL", DEFAULT_DATABASE_URL);
+  const redisUrl = parseUrl("REDIS_URL", DEFAULT_REDIS_URL);
   return {
     development: { databaseUrl, redisUrl },
     test: {
-      databaseUrl: environment.TEST_DATABASE_URL || getMaintenanceUrl(databaseUrl),
-      redisUrl: environment.TEST_REDIS_URL || redisUrl,
+      databaseUrl: parseUrl("TEST_DATABASE_URL", getMaintenanceUrl(databaseUrl)),
+      redisUrl: parseUrl("TEST_REDIS_URL", redisUrl),
     },
     networkHost: environment.NETWORK_HOST || null,
     ports: {

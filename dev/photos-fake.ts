@@ -10,7 +10,7 @@ export const SAMPLE_PICTURE: Picture = {
 export class FakePhotoService implements PhotoService {
   /** What the user picks; null cancels. */
   libraryPicture: Picture | null = SAMPLE_PICTURE;
-  private readonly urisByFileName = new Map<string, string>();
+  readonly urisByFileName = new Map<string, string>();
   private storedCount = 0;
 
   async pickFromLibrary(): Promise<Picture | null> {

@@ -6,7 +6,7 @@ import { createSelector } from "@/lib/state/create-selector";
 import { hasJobFailed } from "@/lib/sync/sync-job";
 
 /** `received` is the dispatcher's message. `failed` is still queued, and is retried automatically. */
-export type MessageState = "received" | "sending" | "failed" | "sent" | "read";
+type MessageState = "received" | "sending" | "failed" | "sent" | "read";
 
 export type ThreadMessage = Pick<
   ChatMessage,

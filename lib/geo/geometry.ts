@@ -5,7 +5,7 @@ export interface LatLon {
   lon: number;
 }
 
-export interface SegmentProjection {
+interface SegmentProjection {
   distanceM: number;
   /** 0 at the segment's start and 1 at its end. */
   fraction: number;

@@ -85,6 +85,17 @@ it("fits the route while there is no position to follow", () => {
   ]);
 });
 
+it("fits the whole radius of a point", () => {
+  const city = { ...PROPS.points[0]!, lat: 60, lon: 10, radiusM: 11_120 };
+
+  renderReadyMap({ cameraMode: "fit", position: null, points: [city], route: { driven: [], remaining: [] } });
+
+  expect(mockFitToCoordinates.mock.lastCall[0]).toEqual([
+    { latitude: expect.closeTo(59.9), longitude: expect.closeTo(9.8) },
+    { latitude: expect.closeTo(60.1), longitude: expect.closeTo(10.2) },
+  ]);
+});
+
 it("does not fit an empty map, which would throw on Android", () => {
   renderReadyMap({ position: null, points: [], route: { driven: [], remaining: [] } });
 

@@ -5,6 +5,7 @@ import { listContentCoordinates } from "@/components/device/map-content";
 import { BaseMap } from "@/desk/src/map/base-map";
 import { DeliveryLayers } from "@/desk/src/map/delivery-layers";
 import { calculateBounds, toCoordinate } from "@/desk/src/map/geometry";
+import type { RouteLayersProps } from "@/desk/src/map/route-layers";
 import type { MapProps } from "@/lib/device/map";
 
 import { MAP_ASSET_PATHS } from "../map-asset-paths";
@@ -19,14 +20,19 @@ const FOLLOW_ZOOM = 7;
 const MAX_FIT_ZOOM = 10;
 const FIT_PADDING_PX = 24;
 
+/** The desk draws `routeLine` in the brand colour, which the phone gives to the remaining route or else the track. */
+function selectLines({ driven, remaining }: MapProps["route"], track: MapProps["track"]): RouteLayersProps {
+  return {
+    routeLine: remaining.length > 0 ? remaining : track.flatMap((segment) => segment.coordinates),
+    trackSegments: driven.length > 1 ? [{ coordinates: driven, isGap: false }] : [],
+  };
+}
+
 /** The desk's map behind the phone's MapProps. `aria-busy` stays true until the first complete frame. */
 export function PreviewMap(props: MapProps): ReactElement {
   const { route, track, onDrag } = props;
   const [isDrawn, setIsDrawn] = useState(false);
-  const trackSegments = useMemo(
-    () => (route.driven.length > 1 ? [...track, { coordinates: route.driven, isGap: false }] : track),
-    [route.driven, track],
-  );
+  const lines = useMemo(() => selectLines(route, track), [route, track]);
   return (
     <div role="group" aria-label={props.accessibilityLabel} aria-busy={!isDrawn} className="absolute inset-0">
       <BaseMap
@@ -36,12 +42,7 @@ export function PreviewMap(props: MapProps): ReactElement {
         onDragStart={() => onDrag?.()}
         onIdle={() => setIsDrawn(true)}
       >
-        <DeliveryLayers
-          routeLine={route.remaining}
-          trackSegments={trackSegments}
-          points={props.points}
-          position={props.position}
-        />
+        <DeliveryLayers {...lines} points={props.points} position={props.position} />
         <PreviewMapCamera {...props} />
       </BaseMap>
     </div>

@@ -33,6 +33,11 @@
         display: flex;
       }
 
+      /* The app credits the map's data in its settings. */
+      .maplibregl-control-container {
+        display: none;
+      }
+
       /* The rest makes browser defaults look like a phone's. Icons set their font inline. */
       * {
         scrollbar-width: none;

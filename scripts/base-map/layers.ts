@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import type { FeatureCollection, Geometry } from "geojson";
+import type { FeatureCollection, Geometry, MultiPolygon, Polygon } from "geojson";
 import { feature, mesh } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
 
@@ -8,7 +8,7 @@ import cities from "../../common/geodata/generated/cities.json";
 import { isInCrimea, unwrapLongitudes } from "../geodata/countries";
 
 type Line = [lon: number, lat: number][];
-type WorldTopology = Topology<Record<"countries" | "land", GeometryCollection>>;
+type WorldTopology = Topology<{ countries: GeometryCollection }>;
 
 /** Antarctica encloses a pole, which no planar polygon can represent. */
 const ANTARCTICA_MAX_LATITUDE = -60;
@@ -31,10 +31,15 @@ export function readBaseMapLayers(): Record<"land" | "borders" | "cities", Featu
   };
 }
 
+/** Uses the countries, because the merged `land` object has self-intersecting rings. */
 function extractLand(topology: WorldTopology): Geometry[] {
-  return feature(topology, topology.objects.land)
-    .features.flatMap(({ geometry }) =>
-      geometry.type === "MultiPolygon" ? (geometry.coordinates as Line[][]) : [],
+  const countries = feature(topology, topology.objects.countries) as FeatureCollection<
+    Polygon | MultiPolygon
+  >;
+  return countries.features
+    .flatMap(
+      ({ geometry }) =>
+        (geometry.type === "Polygon" ? [geometry.coordinates] : geometry.coordinates) as Line[][],
     )
     .filter((rings) => rings.flat().some(([, lat]) => lat > ANTARCTICA_MAX_LATITUDE))
     .map((rings) => ({ type: "Polygon", coordinates: rings.map(unwrapLongitudes) }));

@@ -16,7 +16,7 @@ export function TrackingSummary({ tracking }: { tracking: PublicTracking }): Rea
   const nowMs = useNow();
   const { startedAt, endedAt, position, destination } = tracking;
   return (
-    <div className="rounded-card border bg-surface px-5 pb-1 pt-5 text-[15px] md:w-96">
+    <div className="rounded-card border bg-surface px-5 pb-1 pt-5 text-[15px] md:w-96 md:self-start">
       <div className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <h1 className="min-w-0 break-words text-lg font-bold tracking-tight">{tracking.title}</h1>
         <StatusBadge status={tracking.status} />

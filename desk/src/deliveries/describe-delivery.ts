@@ -37,18 +37,19 @@ export function describeActivity(
   return formatLastSeen(localization, delivery.lastPositionAt, nowMs);
 }
 
-/** The most urgent fact about a delivery, or null when it runs as planned. */
-export function describeSituation(
+/** What a list row says beyond the status, most urgent first. Empty when the delivery runs as planned. */
+export function describeSituations(
   localization: Localization,
   delivery: DeliveryListItem,
   nowMs: number,
-): Situation | null {
-  if (delivery.openProblems.length > 0)
-    return describeOpenProblems(localization, delivery.openProblems, nowMs);
-  const statusSituation = describeStatusSituation(localization, delivery, nowMs);
-  if (statusSituation && statusSituation.tone !== "textSecondary") return statusSituation;
+): Situation[] {
+  const problem = describeOpenProblems(localization, delivery.openProblems, nowMs);
+  const status = describeStatusSituation(localization, delivery, nowMs);
   const lateness = describePunctuality(localization.format, delivery.lateByMinutes || null);
-  return lateness ? { ...lateness, icon: "schedule" } : statusSituation;
+  const isStatusUrgent = status !== null && status.tone !== "textSecondary";
+  const progress: Situation | null = lateness && !isStatusUrgent ? { ...lateness, icon: "schedule" } : status;
+  const situations = delivery.status === "PROBLEM" ? [progress, problem] : [problem, progress];
+  return situations.filter((situation) => situation !== null);
 }
 
 /** The reason for the current status. Its tone is `textSecondary` unless it needs attention. */
@@ -78,10 +79,13 @@ export function describeStatusSituation(
   return text ? { icon, tone: "textSecondary", text } : null;
 }
 
-function describeOpenProblems(localization: Localization, problems: Problem[], nowMs: number): Situation {
-  const problem = problems.reduce((first, second) =>
-    rankProblem(second) > rankProblem(first) ? second : first,
-  );
+function describeOpenProblems(
+  localization: Localization,
+  problems: Problem[],
+  nowMs: number,
+): Situation | null {
+  const [problem] = problems.toSorted((first, second) => rankProblem(second) - rankProblem(first));
+  if (!problem) return null;
   return {
     ...PROBLEM_APPEARANCE[problem.kind],
     text: joinDetails(

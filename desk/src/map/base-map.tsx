@@ -5,9 +5,10 @@ import { type ReactElement, useMemo } from "react";
 
 import { type ColorScheme, getPalette } from "@/theme.config";
 
-import { createBaseStyle } from "./base-style";
+import { CITY_LAYER_ID, createBaseStyle } from "./base-style";
 import { addMapIcon } from "./map-icons";
 import { MapPaletteContext } from "./map-palette";
+import { LabelLayerContext } from "./route-layers";
 
 export interface MapAssets {
   workerUrl: string;
@@ -49,18 +50,20 @@ export function BaseMap({
   const baseStyle = useMemo(() => createBaseStyle(assets.tileUrl, palette), [assets.tileUrl, palette]);
   return (
     <MapPaletteContext value={palette}>
-      <MapView
-        ref={configureMap}
-        workerUrl={assets.workerUrl}
-        mapStyle={styleUrl ?? baseStyle}
-        initialViewState={EUROPE_VIEW}
-        attributionControl={{ compact: false }}
-        interactive={interactive}
-        dragRotate={false}
-        maxPitch={0}
-        maxZoom={18}
-        {...props}
-      />
+      <LabelLayerContext value={styleUrl ? undefined : CITY_LAYER_ID}>
+        <MapView
+          ref={configureMap}
+          workerUrl={assets.workerUrl}
+          mapStyle={styleUrl ?? baseStyle}
+          initialViewState={EUROPE_VIEW}
+          attributionControl={{ compact: false }}
+          interactive={interactive}
+          dragRotate={false}
+          maxPitch={0}
+          maxZoom={18}
+          {...props}
+        />
+      </LabelLayerContext>
     </MapPaletteContext>
   );
 }

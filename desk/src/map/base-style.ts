@@ -7,6 +7,8 @@ import type { Palette } from "./map-palette";
 /** Equals MAX_ZOOM in scripts/base-map/build.mts. */
 const TILE_MAX_ZOOM = 4;
 
+export const CITY_LAYER_ID = "cities";
+
 /** The built-in base map: land, country borders and city names. */
 export function createBaseStyle(tileUrl: string, palette: Palette): StyleSpecification {
   return {
@@ -46,7 +48,7 @@ export function createBaseStyle(tileUrl: string, palette: Palette): StyleSpecifi
 
 function createCityLayer(palette: Palette): LayerSpecification {
   return {
-    id: "cities",
+    id: CITY_LAYER_ID,
     type: "symbol",
     source: "base",
     "source-layer": "cities",

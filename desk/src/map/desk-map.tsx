@@ -32,6 +32,8 @@ export function DeskMap({ subjectCoordinates, subjectKey, children, ...props }: 
   const isDark = useSyncExternalStore(subscribeToColorScheme, () => darkSchemeQuery.matches);
   const [failure, setFailure] = useState<"renderer" | "style">();
   const [fitRequestCount, setFitRequestCount] = useState(0);
+  const [drawnSceneKey, setDrawnSceneKey] = useState<string>();
+  const sceneKey = [subjectKey, subjectCoordinates.length > 0, isDark].join();
 
   const handleError: BaseMapProps["onError"] = ({ target: map, error }) => {
     console.error(error);
@@ -51,7 +53,7 @@ export function DeskMap({ subjectCoordinates, subjectKey, children, ...props }: 
     );
   }
   return (
-    <div className="size-full bg-mapLand">
+    <div className="size-full bg-mapLand" aria-busy={drawnSceneKey !== sceneKey}>
       {config.isFetched && (
         <BaseMap
           assets={MAP_ASSETS}
@@ -59,6 +61,7 @@ export function DeskMap({ subjectCoordinates, subjectKey, children, ...props }: 
           styleUrl={failure ? null : config.data?.mapStyleUrl}
           locale={{ "Map.Title": t("map.title"), "AttributionControl.ToggleAttribution": t("map.credits") }}
           onError={handleError}
+          onIdle={() => setDrawnSceneKey(sceneKey)}
           {...props}
         >
           {children}

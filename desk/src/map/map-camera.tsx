@@ -22,9 +22,9 @@ export function MapCamera({ coordinates, subjectKey, maxZoom = 8 }: MapCameraPro
 
   const fitCoordinates = useEffectEvent(() => {
     const bounds = calculateBounds(coordinates);
-    if (!map || !bounds) return;
     // A panel can open in the same commit, before MapLibre's resize observer has run.
-    map.resize();
+    map?.resize();
+    if (!map || !bounds) return;
     const { clientWidth, clientHeight } = map.getContainer();
     const padding = Math.min(MAX_PADDING_PX, Math.min(clientWidth, clientHeight) * PADDING_FRACTION);
     map.fitBounds(bounds, { padding, maxZoom, animate: false });

@@ -60,6 +60,7 @@ export function PointLayers({ points }: { points?: readonly MapPoint[] }): React
 }
 
 function createPointFeatures(points: readonly MapPoint[], palette: Palette): Feature[] {
+  const isNumbered = points.filter(isOperatorPoint).length > 1;
   let stopCount = 0;
   return points.flatMap((point) => {
     const coordinates = toCoordinate(point);
@@ -69,7 +70,7 @@ function createPointFeatures(points: readonly MapPoint[], palette: Palette): Fea
       circle(coordinates, point.radiusM, { units: "meters", properties: { color } }),
       createFeature(
         { type: "Point", coordinates },
-        { color, title: point.name, ...(isStop && { number: ++stopCount }) },
+        { color, title: point.name, ...(isStop && { number: isNumbered ? String(++stopCount) : "•" }) },
       ),
     ];
   });

@@ -1,5 +1,5 @@
 import { Layer, Source } from "@vis.gl/react-maplibre";
-import { type ReactElement, useMemo } from "react";
+import { createContext, type ReactElement, use, useMemo } from "react";
 
 import type { RouteLine, TrackSegment } from "@/common/api";
 
@@ -11,11 +11,15 @@ export interface RouteLayersProps {
   trackSegments?: readonly Pick<TrackSegment, "coordinates" | "isGap">[];
 }
 
+/** The base map's label layer, below which lines are drawn. Unknown for a custom style. */
+export const LabelLayerContext = createContext<string | undefined>(undefined);
+
 const ROUND_LINE = { "line-cap": "round", "line-join": "round" } as const;
 
 /** The planned route, and above it the driven track with its gaps dashed. */
 export function RouteLayers({ routeLine, trackSegments }: RouteLayersProps): ReactElement {
   const palette = useMapPalette();
+  const labelLayerId = use(LabelLayerContext);
   const route = useMemo(
     () =>
       createFeatureCollection(
@@ -38,6 +42,7 @@ export function RouteLayers({ routeLine, trackSegments }: RouteLayersProps): Rea
         <Layer
           id="route"
           type="line"
+          beforeId={labelLayerId}
           layout={ROUND_LINE}
           paint={{ "line-color": palette.brand, "line-width": 4 }}
         />
@@ -46,12 +51,14 @@ export function RouteLayers({ routeLine, trackSegments }: RouteLayersProps): Rea
         <Layer
           id="track-casing"
           type="line"
+          beforeId={labelLayerId}
           layout={ROUND_LINE}
           paint={{ "line-color": palette.mapLand, "line-width": 6 }}
         />
         <Layer
           id="track"
           type="line"
+          beforeId={labelLayerId}
           filter={["!", ["get", "isGap"]]}
           layout={ROUND_LINE}
           paint={{ "line-color": palette.textSecondary, "line-width": 4 }}
@@ -59,6 +66,7 @@ export function RouteLayers({ routeLine, trackSegments }: RouteLayersProps): Rea
         <Layer
           id="track-gaps"
           type="line"
+          beforeId={labelLayerId}
           filter={["get", "isGap"]}
           paint={{ "line-color": palette.textSecondary, "line-width": 3, "line-dasharray": [1.5, 1.5] }}
         />

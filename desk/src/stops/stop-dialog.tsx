@@ -81,7 +81,10 @@ export function StopDialog({ delivery, point, onClose }: StopDialogProps): React
         <div className="overflow-hidden rounded-button border">
           <DeskMap
             subjectKey={delivery.id}
-            subjectCoordinates={listCoordinates({ ...geometry, points: delivery.points })}
+            subjectCoordinates={listCoordinates({
+              ...geometry,
+              points: [...delivery.points, ...geometry.points],
+            })}
             cursor="crosshair"
             onClick={({ lngLat }) =>
               form.setValue(

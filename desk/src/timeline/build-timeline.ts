@@ -25,41 +25,36 @@ export function buildTimeline(
   { delivery, alerts, messages }: TimelineSources,
 ): TimelineEntry[] {
   const entries = [
-    ...createLifecycleEntries(context, delivery),
     ...delivery.checklist.flatMap((item) => createChecklistEntries(context, item)),
     ...createStatusEntries(context, delivery),
     ...delivery.problems.flatMap((problem) => createProblemEntries(context, problem)),
     ...alerts.flatMap((alert) => createAlertEntries(context, alert)),
     ...delivery.points.filter(isOperatorPoint).flatMap((point) => createPointEntries(context, point)),
     ...messages.flatMap((message) => createMessageEntries(context, message)),
+    ...createCancellationEntries(context, delivery),
   ];
   // Reversing a stable sort puts the later of two simultaneous entries first.
-  return entries.sort((first, second) => Date.parse(first.at) - Date.parse(second.at)).reverse();
+  entries.sort((first, second) => Date.parse(first.at) - Date.parse(second.at)).reverse();
+  return [...entries, createCreationEntry(context, delivery)];
 }
 
-function createLifecycleEntries(
-  { t }: TimelineContext,
-  { createdAt, cancelledAt, operator }: Delivery,
-): TimelineEntry[] {
-  const entries: TimelineEntry[] = [
-    {
-      key: "created",
-      at: createdAt,
-      icon: MdAdd,
-      tone: "textSecondary",
-      title: t("timeline.created"),
-      detail: operator?.displayName,
-    },
+function createCreationEntry({ t }: TimelineContext, { createdAt, operator }: Delivery): TimelineEntry {
+  const title = t("timeline.created");
+  return {
+    key: "created",
+    at: createdAt,
+    icon: MdAdd,
+    tone: "textSecondary",
+    title,
+    detail: operator?.displayName,
+  };
+}
+
+function createCancellationEntries({ t }: TimelineContext, { cancelledAt }: Delivery): TimelineEntry[] {
+  if (!cancelledAt) return [];
+  return [
+    { key: "cancelled", at: cancelledAt, icon: MdBlock, tone: "danger", title: t("timeline.cancelled") },
   ];
-  if (cancelledAt)
-    entries.push({
-      key: "cancelled",
-      at: cancelledAt,
-      icon: MdBlock,
-      tone: "danger",
-      title: t("timeline.cancelled"),
-    });
-  return entries;
 }
 
 function createChecklistEntries(

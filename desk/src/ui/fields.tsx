@@ -4,7 +4,7 @@ import { MdExpandMore } from "react-icons/md";
 import { mergeClasses } from "@/common/presentation/merge-classes";
 
 export const INPUT_CLASSES =
-  "block min-h-10 w-full min-w-0 rounded-xl border bg-surface px-3 py-2 -outline-offset-1 placeholder:text-textSecondary hover:border-textSecondary/50 disabled:opacity-60 aria-[invalid=true]:border-danger";
+  "block min-h-10 w-full min-w-0 rounded-xl border bg-surface px-3 py-2 -outline-offset-1 placeholder:text-textSecondary focus-visible:outline-brand aria-[invalid=true]:outline-danger hover:border-textSecondary/50 disabled:opacity-60 aria-[invalid=true]:border-danger";
 
 interface FieldProps {
   label: string;

@@ -5,7 +5,7 @@ import { Link } from "react-router";
 import type { DeliveryListItem } from "@/common/api";
 import { joinDetails } from "@/common/format/join-details";
 import { mergeClasses } from "@/common/presentation/merge-classes";
-import { describeActivity, describeSituation } from "@/desk/src/deliveries/describe-delivery";
+import { describeActivity, describeSituations } from "@/desk/src/deliveries/describe-delivery";
 import { SituationLine } from "@/desk/src/deliveries/situation-line";
 import { useDeliveryPath } from "@/desk/src/deliveries/use-delivery-path";
 import { useNow } from "@/desk/src/live/use-now";
@@ -22,7 +22,7 @@ export function DeliveryRow({
   const localization = useLocalization();
   const nowMs = useNow();
   const getDeliveryPath = useDeliveryPath();
-  const situation = describeSituation(localization, delivery, nowMs);
+
   const hasUnreadMessages = delivery.unreadMessageCount > 0;
   return (
     <Link
@@ -46,7 +46,9 @@ export function DeliveryRow({
         </p>
         <p className="shrink-0">{describeActivity(localization, delivery, nowMs)}</p>
       </div>
-      {situation && <SituationLine {...situation} />}
+      {describeSituations(localization, delivery, nowMs).map((situation) => (
+        <SituationLine key={situation.icon} {...situation} />
+      ))}
       {hasUnreadMessages && (
         <p className="flex items-center gap-1.5 text-[13px] font-semibold text-brandText">
           <MdChat size={16} aria-hidden />

@@ -9,6 +9,7 @@ import type {
   User,
   WeatherSnapshot,
 } from "@/common/api";
+import type { BorderEntries } from "@/lib/alerts/border-direction";
 import type { NotificationTarget } from "@/lib/device/notifications";
 import type { PermissionGrants } from "@/lib/device/permissions";
 import type { Command, Rejection } from "@/lib/outbox/command";
@@ -37,6 +38,7 @@ export interface DeliveryState {
   lastFixSentAtMs: number | null;
   /** The points whose geofence has fired and is not yet re-armed. */
   enteredPointIds: string[];
+  firstBorderEntries: BorderEntries;
   reportedLocationOffReason: LocationOffReason | null;
   weather: WeatherSnapshot | null;
   /** The recorded distance at the last weather request. */
@@ -90,6 +92,7 @@ export const EMPTY_DELIVERY_STATE: DeliveryState = {
   recording: EMPTY_RECORDING,
   lastFixSentAtMs: null,
   enteredPointIds: [],
+  firstBorderEntries: {},
   reportedLocationOffReason: null,
   weather: null,
   weatherCheckedAtKm: 0,

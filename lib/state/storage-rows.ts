@@ -31,7 +31,14 @@ export const STORAGE_ROWS: StorageRow[] = [
   {
     // An automatic command shares its row with the field that prevents its repetition.
     key: "outbox",
-    fields: ["outbox", "rejections", "enteredPointIds", "lastWarnedAtMs", "reportedLocationOffReason"],
+    fields: [
+      "outbox",
+      "rejections",
+      "enteredPointIds",
+      "firstBorderEntries",
+      "lastWarnedAtMs",
+      "reportedLocationOffReason",
+    ],
   },
   { key: "recording", fields: ["recording"] },
   { key: "arrival", fields: ["arrivalEstimate"] },

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 
 import type { Delivery, PositionFix } from "@/common/api";
+import { orientBorderTransitions } from "@/lib/alerts/border-direction";
 import { evaluateGeofences } from "@/lib/alerts/evaluate-geofences";
 import { createTransitionPayloads } from "@/lib/alerts/geofence-commands";
 import { selectTrackedDelivery } from "@/lib/delivery/delivery-selectors";
@@ -60,17 +61,25 @@ function applyGeofences(
   previousFix: AcceptedFix | null,
   fixes: AcceptedFix[],
 ): Partial<PersistedState> {
-  const { transitions, enteredPointIds } = evaluateGeofences({
+  const result = evaluateGeofences({
     points: selectTrackedDelivery(state)?.points ?? [],
     enteredPointIds: state.enteredPointIds,
     previousPosition: previousFix?.measured ?? null,
     positions: fixes.map((fix) => fix.measured),
   });
-  if (transitions.length === 0) return {};
+  if (result.transitions.length === 0) return {};
+  const { transitions, firstBorderEntries } = orientBorderTransitions(
+    result.transitions,
+    state.firstBorderEntries,
+  );
   const commands = transitions.flatMap((transition) =>
     createTransitionPayloads(transition).map((payload) =>
       createCommand(runtime, payload, transition.position.at),
     ),
   );
-  return { enteredPointIds, outbox: [...state.outbox, ...commands] };
+  return {
+    enteredPointIds: result.enteredPointIds,
+    firstBorderEntries,
+    outbox: [...state.outbox, ...commands],
+  };
 }

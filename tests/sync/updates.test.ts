@@ -4,6 +4,7 @@ import { SAMPLE_PICTURE } from "@/dev/photos-fake";
 import { waitUntil } from "@/dev/stack/wait-until";
 import { selectAlerts } from "@/lib/alerts/alert-selectors";
 import { buildPosition, buildRouteLine } from "@/tests/fixtures/build-fix";
+import { getTestServer } from "@/tests/support/jest/get-test-server";
 
 import { prepareTrip, reconnectPhone, startTrip } from "./support/test-trip";
 
@@ -125,4 +126,17 @@ it("shows the automatic return to IN_TRANSIT after a stop", async () => {
   await phone.driveTo(10_000);
 
   expect(phone.delivery?.statusChanges.at(-1)).toMatchObject({ to: "IN_TRANSIT", by: "system" });
+});
+
+it("misses no event after the server's log is restored to an earlier state", async () => {
+  const { phone, desk } = await startTrip();
+  const { runSql } = getTestServer();
+  await runSql("DELETE FROM delivery_events WHERE delivery_id = $1", [desk.delivery.id]);
+  await runSql("UPDATE deliveries SET event_sequence = 0 WHERE id = $1", [desk.delivery.id]);
+  await phone.parkFor(MINUTE_MS);
+
+  await desk.setStatus("DELAYED");
+  await phone.parkFor(MINUTE_MS);
+
+  expect(phone.delivery?.status).toBe("DELAYED");
 });

@@ -7,7 +7,7 @@ import { selectAssignedDeliveryId } from "@/lib/delivery/delivery-selectors";
 import { restrictToDelivery } from "@/lib/delivery/delivery-state";
 import { removeCommands } from "@/lib/outbox/outbox-changes";
 import type { Runtime } from "@/lib/runtime/runtime";
-import type { AppStore } from "@/lib/state/app-store";
+import type { AppStore, StateChange } from "@/lib/state/app-store";
 import type { SyncJob } from "@/lib/sync/sync-job";
 
 /** Polls the event log while the socket is down, and after each acknowledged command. */
@@ -44,6 +44,13 @@ async function fetchEvents(store: AppStore, client: ApiClient, deliveryId: strin
     path: { id: deliveryId },
     query: { since: snapshot.eventCursor },
   });
-  await store.applyChange(applyEvents(data.events));
+  // After the server is restored from a backup, its log ends before the cursor and reuses the later sequences.
+  const change =
+    data.nextCursor < snapshot.eventCursor ? rewindCursor(data.nextCursor) : applyEvents(data.events);
+  await store.applyChange(restrictToDelivery(deliveryId, change));
   if (data.hasMore) await fetchEvents(store, client, deliveryId);
+}
+
+function rewindCursor(eventCursor: number): StateChange {
+  return ({ snapshot }) => ({ snapshot: snapshot && { ...snapshot, eventCursor } });
 }

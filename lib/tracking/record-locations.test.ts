@@ -72,10 +72,8 @@ it("writes under 20 KB for each fix while the queue passes 5,000 with 500 points
     buildPoint(buildPosition(-1_000 * (index + 1))),
   );
   const { phone } = await startFakeTrip({ points });
-  const { storage, clock, location } = phone.device;
-  const backlog = phone.generateDriveTo(4_950 * 250);
-  clock.advanceTime(backlog.at(-1)!.timestampMs - clock.getNowMs());
-  await location.emitLocations(backlog);
+  const { storage } = phone.device;
+  await phone.replayInOneTask(phone.generateDriveTo(4_950 * 250));
   expect(phone.health.queuedFixCount).toBeGreaterThan(4_900);
 
   const writtenSizes: number[] = [];

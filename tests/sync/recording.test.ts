@@ -21,7 +21,7 @@ it.each<[string, (locations: DeviceLocation[]) => DeviceLocation[]]>([
   const { phone, desk } = await startTrip();
   phone.device.network.setOnline(false);
 
-  await phone.replayTrace(addOutlier(phone.generateParking(11 * HOUR_MS)));
+  await phone.replayInOneTask(addOutlier(phone.generateParking(11 * HOUR_MS)));
   await reconnectPhone(phone);
 
   expect((await desk.fetchFixes()).length).toBeGreaterThan(1_290);

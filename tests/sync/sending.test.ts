@@ -40,7 +40,9 @@ it.each(["/fixes", "/photos", "/status", "/messages"])(
 it("sends 5,000 queued fixes as soon as the signal returns during the longest backoff", async () => {
   const { phone, desk } = await startTrip();
   phone.device.network.setOnline(false);
-  await phone.replayTrace(phone.generateDriveTo(1_300_000).slice(0, 9_999));
+  const locations = phone.generateDriveTo(1_300_000);
+  await phone.replayTrace(locations.slice(0, 100));
+  await phone.replayInOneTask(locations.slice(100, 9_999));
   expect(phone.health.queuedFixCount).toBe(5_000);
 
   phone.device.network.setOnline(true);

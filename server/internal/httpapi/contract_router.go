@@ -2,14 +2,12 @@ package httpapi
 
 import (
 	"context"
-	"fmt"
 	"regexp"
 	"strings"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gofiber/fiber/v3"
-	"golang.org/x/sync/semaphore"
 
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
@@ -27,7 +25,7 @@ type contractRouter struct {
 	fiber.Router
 	contract   *openapi3.T
 	accounts   *account.Service
-	bodyBudget *semaphore.Weighted
+	bodyBudget *bodyBudget
 }
 
 func (r contractRouter) Get(path string, handler any, _ ...any) fiber.Router {
@@ -71,7 +69,7 @@ func getRequiredRole(operation *openapi3.Operation) apitypes.Role {
 type operationGuard struct {
 	operation  *openapi3.Operation
 	accounts   *account.Service
-	bodyBudget *semaphore.Weighted
+	bodyBudget *bodyBudget
 }
 
 func (g operationGuard) enforceContract(c fiber.Ctx) error {
@@ -88,10 +86,11 @@ func (g operationGuard) enforceContract(c fiber.Ctx) error {
 		return err
 	}
 	if byteCount := countBudgetedBytes(c, g.operation.OperationID); byteCount > 0 {
-		if err := g.reserveBodyMemory(ctx, byteCount); err != nil {
+		release, err := g.bodyBudget.reserveBytes(ctx, getPrincipal(ctx).UserID, int64(byteCount))
+		if err != nil {
 			return err
 		}
-		defer g.bodyBudget.Release(byteCount)
+		defer release()
 	}
 	if err := g.validateBody(c); err != nil {
 		return err
@@ -119,15 +118,6 @@ func (g operationGuard) authorizeCaller(ctx context.Context, authorization strin
 			"%s requires role %s; the caller has role %s", g.operation.OperationID, role, principal.Role)
 	}
 	return principal, nil
-}
-
-func (g operationGuard) reserveBodyMemory(ctx context.Context, byteCount int64) error {
-	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
-	defer cancel()
-	if err := g.bodyBudget.Acquire(ctx, byteCount); err != nil {
-		return fmt.Errorf("wait for memory for a body of %d bytes: %w", byteCount, err)
-	}
-	return nil
 }
 
 // validateBody buffers the body, and checks a JSON body against its schema.

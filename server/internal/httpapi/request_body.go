@@ -18,8 +18,6 @@ const (
 	multipartOverheadBytes = 16 << 10
 	// maxDiscardedBytes is the size up to which the rest of a refused body is read.
 	maxDiscardedBytes = 32 << 20
-	// largeBodyBudgetBytes bounds the total size of the large bodies that are in memory at one time.
-	largeBodyBudgetBytes = 64 << 20
 )
 
 type bodyLimit struct {
@@ -45,15 +43,15 @@ func (l bodyLimit) newExceededError() error {
 	return apperror.New(l.errorCode, "request body exceeds %d bytes", l.maxBytes)
 }
 
-// countBudgetedBytes returns how much of largeBodyBudgetBytes a request needs. A small body needs none, and a body
+// countBudgetedBytes returns how much of the bodyBudget a request needs. A small body needs none, and a body
 // of unknown length needs its limit.
-func countBudgetedBytes(c fiber.Ctx, operationID string) int64 {
+func countBudgetedBytes(c fiber.Ctx, operationID string) int {
 	limitBytes := largeBodyLimits[operationID].maxBytes
 	switch declaredBytes := c.Request().Header.ContentLength(); {
 	case declaredBytes < 0:
-		return int64(limitBytes)
+		return limitBytes
 	case declaredBytes > defaultBodyLimit.maxBytes && declaredBytes <= limitBytes:
-		return int64(declaredBytes)
+		return declaredBytes
 	default:
 		return 0
 	}
@@ -76,7 +74,8 @@ func bufferBody(c fiber.Ctx, operationID string) ([]byte, error) {
 		return request.Body(), nil
 	}
 
-	body := bytes.NewBuffer(make([]byte, 0, max(declaredBytes, 0)+bytes.MinRead))
+	// Growing the buffer would allocate several times what the request has reserved.
+	body := bytes.NewBuffer(make([]byte, 0, max(declaredBytes, countBudgetedBytes(c, operationID))+bytes.MinRead+1))
 	_, err := body.ReadFrom(io.LimitReader(request.BodyStream(), int64(limit.maxBytes)+1))
 	if err != nil || body.Len() < declaredBytes {
 		// A 400 would be final, and the phone would drop the command.

@@ -13,7 +13,6 @@ import (
 	"github.com/gofiber/fiber/v3/middleware/cors"
 	recoverer "github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/prometheus/client_golang/prometheus"
-	"golang.org/x/sync/semaphore"
 
 	"kilopost/server/api"
 )
@@ -79,10 +78,7 @@ func NewServer(handlers *Handlers, logger *slog.Logger, registry prometheus.Regi
 	app.Get("/ws", handlers.Hub.NewHandler())
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed, Next: isPDFRequest}))
 
-	router := contractRouter{
-		Router: app, contract: contract, accounts: handlers.Accounts,
-		bodyBudget: semaphore.NewWeighted(largeBodyBudgetBytes),
-	}
+	router := contractRouter{Router: app, contract: contract, accounts: handlers.Accounts, bodyBudget: newBodyBudget()}
 	RegisterHandlers(router, NewStrictHandler(handlers, nil))
 	return &Server{app: app, logger: logger}, mountDesk(app, handlers.Config)
 }

@@ -1,6 +1,5 @@
 import "@/global.css";
 
-import { StatusBar } from "expo-status-bar";
 import type { ComponentProps, ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -8,7 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { RejectionNotice } from "@/components/notices/rejection-notice";
-import { ThemeProvider } from "@/components/ui/theme-provider";
+import { SystemThemeProvider } from "@/components/ui/theme-provider";
 import { ToastProvider } from "@/components/ui/toast-provider";
 import { AppServicesProvider } from "@/hooks/app-context";
 
@@ -24,15 +23,14 @@ export function AppRoot({ services, components }: AppRootProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <AppServicesProvider services={services} components={components}>
-            <ThemeProvider>
-              <StatusBar style="auto" />
+            <SystemThemeProvider>
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <ToastProvider>
                   <AppNavigation />
                   <RejectionNotice />
                 </ToastProvider>
               </ErrorBoundary>
-            </ThemeProvider>
+            </SystemThemeProvider>
           </AppServicesProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

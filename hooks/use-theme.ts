@@ -1,5 +1,4 @@
 import { createContext, use } from "react";
-import { useColorScheme } from "react-native";
 
 import { type ColorScheme, type ColorToken, getPalette } from "@/theme.config";
 
@@ -13,11 +12,9 @@ const THEMES: Record<ColorScheme, Theme> = {
   dark: { scheme: "dark", palette: getPalette("dark") },
 };
 
-/** Overrides the system's colour scheme for a subtree. */
-export const ForcedSchemeContext = createContext<ColorScheme | null>(null);
+export const SchemeContext = createContext<ColorScheme>("light");
 
 /** For props that take a colour value; styles use the token classes. */
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-  return THEMES[use(ForcedSchemeContext) ?? systemScheme];
+  return THEMES[use(SchemeContext)];
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/routes";
 import { AccountForm } from "@/components/account/account-form";
+import { RouteArtwork } from "@/components/account/route-artwork";
 import { useAccountForm } from "@/components/account/use-account-form";
 import { LanguageSheet } from "@/components/settings/language-sheet";
 import { Banner } from "@/components/ui/banner";
@@ -12,12 +13,14 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { ScreenTitle } from "@/components/ui/screen-header";
 import { useAppServices } from "@/hooks/app-context";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useSession } from "@/hooks/use-session";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { t } = useTranslation("app");
   const { account } = useAppServices();
   const { user, isSessionExpired } = useSession();
+  const isShortWindow = useIsShortWindow();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   const formState = useAccountForm(
     [
@@ -42,7 +45,11 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
       }
       introduction={
         <View className="gap-3 pt-4">
-          <ScreenTitle title={t("signIn.title")} subtitle={isSessionExpired ? null : t("signIn.subtitle")} />
+          {!isShortWindow && !isSessionExpired && <RouteArtwork />}
+          <ScreenTitle
+            title={t("signIn.title")}
+            subtitle={isSessionExpired || isShortWindow ? null : t("signIn.subtitle")}
+          />
           {isSessionExpired && (
             <Banner
               icon="lock-clock"

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
+import { mergeClasses } from "@/common/presentation/merge-classes";
 import { QrScanner } from "@/components/camera/qr-scanner";
 import { JoinLinkSheet } from "@/components/join/join-link-sheet";
 import { useJoinForm } from "@/components/join/use-join-form";
@@ -18,6 +19,7 @@ import { TextInput } from "@/components/ui/text-input";
 
 /** Keeps the field's error and the Join button, which follow the field, above the keyboard. */
 const JOIN_BUTTON_CLEARANCE_DP = 190;
+const LARGE_CODE_MAX_LENGTH = 9;
 
 export function CodeEntryScreen({ navigation }: ScreenProps<"CodeEntry">): ReactElement {
   const { t } = useTranslation("app");
@@ -45,14 +47,17 @@ export function CodeEntryScreen({ navigation }: ScreenProps<"CodeEntry">): React
         onChangeText={changeCode}
         onSubmitEditing={() => submitCode(code)}
         isInvalid={failure?.isCodeAtFault}
-        placeholder="•••• ••••"
+        placeholder="– – – – – –"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         keyboardType="ascii-capable"
         returnKeyType="go"
         maxFontSizeMultiplier={1.15}
-        className="min-h-20 px-2 text-center text-[28px] font-extrabold tracking-[4px]"
+        className={mergeClasses(
+          "min-h-20 px-2 text-center font-extrabold",
+          code.length > LARGE_CODE_MAX_LENGTH ? "text-[24px] tracking-[1px]" : "text-[32px] tracking-[4px]",
+        )}
       />
       {failure && <ErrorBanner title={failure.title} message={failure.message} />}
       <Button label={t("codeEntry.join")} isBusy={isPending} onPress={() => submitCode(code)} />

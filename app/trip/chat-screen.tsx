@@ -9,6 +9,7 @@ import { Composer } from "@/components/chat/composer";
 import { MessageList } from "@/components/chat/message-list";
 import { OfflineBanner } from "@/components/notices/offline-banner";
 import { Banner } from "@/components/ui/banner";
+import { Divider } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
 import { BackButton, ScreenHeader } from "@/components/ui/screen-header";
 import { useAppServices } from "@/hooks/app-context";
@@ -37,8 +38,10 @@ export function ChatScreen(): ReactElement | null {
           leading={!isInTab && <BackButton />}
           trailing={phone ? <CallButton phone={phone} /> : null}
         />
-        {!isReadOnly && <OfflineBanner message={t("offline.messagesSaved")} className="px-4 pb-2" />}
-        <MessageList />
+        <Divider />
+        {!isReadOnly && <OfflineBanner message={t("offline.messagesSaved")} className="px-4 py-2" />}
+
+        <MessageList operatorName={delivery.operator?.displayName} />
         {isReadOnly ? (
           <View className="px-4 pb-3">
             <Banner

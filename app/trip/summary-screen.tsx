@@ -1,9 +1,10 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { isOperatorPoint } from "@/common/delivery/points";
 import { joinDetails } from "@/common/format/join-details";
-import { ChatLink } from "@/components/chat/chat-link";
+import { ChatButton } from "@/components/chat/chat-links";
 import { MapCard } from "@/components/map/map-card";
 import { UnsentDataBanner } from "@/components/notices/unsent-data-banner";
 import { ShareReportButton } from "@/components/summary/share-report-button";
@@ -39,7 +40,12 @@ export function SummaryScreen(): ReactElement | null {
       }
       footer={
         <>
-          <ShareReportButton delivery={delivery} />
+          <View className="flex-row gap-3">
+            <View className="flex-1">
+              <ShareReportButton delivery={delivery} />
+            </View>
+            <ChatButton />
+          </View>
           <Button label={t("general.done")} isBusy={close.isPending} onPress={close.mutate} />
         </>
       }
@@ -47,7 +53,6 @@ export function SummaryScreen(): ReactElement | null {
       <UnsentDataBanner />
       {track.length > 0 && <MapCard accessibilityLabel={t("summary.map")} track={track} points={stops} />}
       <TripFigures delivery={delivery} distanceKm={distanceKm} />
-      <ChatLink title={t("summary.openChat")} />
       <StatusHistory delivery={delivery} />
     </ScrollScreen>
   );

@@ -6,6 +6,7 @@ import { formatDistance } from "@/common/format/measurements";
 import { OfflineBanner } from "@/components/notices/offline-banner";
 import { PointList } from "@/components/tasks/point-list";
 import { Button } from "@/components/ui/button";
+import { Divider } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { StateView } from "@/components/ui/state-view";
@@ -25,7 +26,8 @@ export function TasksScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t("tab.tasks")} subtitle={subtitle} />
-      <OfflineBanner message={t("offline.changesSaved")} className="px-4 pb-3" />
+      <Divider />
+      <OfflineBanner message={t("offline.changesSaved")} className="px-4 py-2" />
       {points.length > 0 ? (
         <PointList points={points} nextPointId={nextStop?.point.id ?? null} />
       ) : (

@@ -1,5 +1,4 @@
 import { type ComponentType, type ReactElement, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { AlertType } from "@/common/api";
@@ -7,7 +6,7 @@ import { joinDetails } from "@/common/format/join-details";
 import { formatDateTime } from "@/common/format/times";
 import { mergeClasses } from "@/common/presentation/merge-classes";
 import { TONE_CLASSES } from "@/common/presentation/tones";
-import { Button } from "@/components/ui/button";
+import { LONG_NAME_LENGTH } from "@/components/tasks/point-summary";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { NavigationBar } from "@/components/ui/screen-header";
@@ -15,10 +14,10 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Text } from "@/components/ui/text";
 import { useAppServices } from "@/hooks/app-context";
 import { useAction } from "@/hooks/use-action";
-import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useNowMs } from "@/hooks/use-now";
 import { useFormatContext } from "@/hooks/use-settings";
 
+import { AlertAction } from "./alert-action";
 import { type AlertFactsProps, PointFacts, ProblemFacts, StatusFacts, WeatherFacts } from "./alert-facts";
 import { useAlertDescription } from "./use-alert-description";
 
@@ -33,10 +32,8 @@ const FACTS_BY_TYPE: Record<AlertType, ComponentType<AlertFactsProps>> = {
 };
 
 export function AlertDetail({ alert }: AlertFactsProps): ReactElement {
-  const { t } = useTranslation("app");
   const format = useFormatContext();
   const nowMs = useNowMs();
-  const navigation = useAppNavigation();
   const { alerts } = useAppServices();
   const { icon, tone, title, detail, advice } = useAlertDescription(alert);
   const { mutate: markRead } = useAction((clientId: string) => alerts.markAlertsRead([clientId]));
@@ -58,19 +55,21 @@ export function AlertDetail({ alert }: AlertFactsProps): ReactElement {
           </Text>
         </NavigationBar>
       }
-      footer={<Button label={t("general.close")} variant="secondary" onPress={navigation.goBack} />}
+      footer={<AlertAction alert={alert} />}
     >
-      <View className="gap-1 pb-1">
-        <IconTile icon={icon} tone={tone} size="large" />
-        <Text role="heading" variant="title" className="mt-2">
-          {title}
-        </Text>
-        {/* The facts of a status alert already name its author and note. */}
-        {detail && alert.type !== "status" ? <Text tone="textSecondary">{detail}</Text> : null}
+      <View className="flex-row items-center gap-3 pb-1">
+        <IconTile icon={icon} tone={tone} size="medium" />
+        <View className="flex-1">
+          <Text role="heading" variant={title.length > LONG_NAME_LENGTH ? "heading" : "title"}>
+            {title}
+          </Text>
+          {/* The facts of a status alert already name its author and note. */}
+          {detail && alert.type !== "status" ? <Text variant="secondary">{detail}</Text> : null}
+        </View>
       </View>
       {advice ? (
         <Card className={mergeClasses(TONE_CLASSES[tone].tint, TONE_CLASSES[tone].border)}>
-          <Text variant="label">{advice}</Text>
+          <Text className="font-semibold">{advice}</Text>
         </Card>
       ) : null}
       <Facts alert={alert} />

@@ -1,22 +1,16 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isOperatorPoint } from "@/common/delivery/points";
 import { joinDetails } from "@/common/format/join-details";
 import { formatDateTime } from "@/common/format/times";
+import { STATUS_APPEARANCE } from "@/common/presentation/appearance";
 import { MapCard } from "@/components/map/map-card";
-import { usePermissionRequest } from "@/components/permissions/use-permission-request";
-import { PointButtons } from "@/components/tasks/point-buttons";
-import { PointSummary } from "@/components/tasks/point-views";
-import { Button } from "@/components/ui/button";
+import { PointSummary } from "@/components/tasks/point-summary";
 import { Card } from "@/components/ui/card";
 import { ListGroup } from "@/components/ui/list-group";
-import { ValueRow } from "@/components/ui/list-row";
+import { ListRow, ValueRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { WeatherMeasurements } from "@/components/weather/weather-measurements";
-import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useAppStage } from "@/hooks/use-app-stage";
-import { usePermissions } from "@/hooks/use-device-status";
 import { useNowMs } from "@/hooks/use-now";
 import { useFormatContext } from "@/hooks/use-settings";
 import { useTripProgress } from "@/hooks/use-trip";
@@ -34,7 +28,6 @@ export function WeatherFacts({ alert }: AlertFactsProps): ReactElement {
 
 export function PointFacts({ alert }: AlertFactsProps): ReactElement {
   const { t } = useTranslation("app");
-  const isEnRoute = useAppStage() === "trip";
   const { points, position } = useTripProgress();
   const progress = points.find(({ point }) => point.id === alert.params.pointId);
   const point = progress?.point;
@@ -46,7 +39,6 @@ export function PointFacts({ alert }: AlertFactsProps): ReactElement {
       <ListGroup>
         <PointSummary progress={progress} isFirst isLast />
       </ListGroup>
-      {isEnRoute && isOperatorPoint(progress.point) && <PointButtons point={progress.point} />}
       <MapCard
         accessibilityLabel={t("trip.map")}
         points={mapPoints}
@@ -62,13 +54,22 @@ export function StatusFacts({ alert: { params } }: AlertFactsProps): ReactElemen
   return (
     <>
       <ListGroup>
-        {status && <ValueRow label={t("general.status")} value={t(`common:status.${status}`)} />}
-        <ValueRow
-          label={t("alerts.changedBy")}
-          value={
-            by === "system" ? t("common:changedBy.system") : joinDetails(t(`common:role.${by}`), actorName)
-          }
-        />
+        {status && (
+          <ListRow
+            appearance={STATUS_APPEARANCE[status]}
+            title={t(`common:status.${status}`)}
+            detail={t("general.status")}
+          />
+        )}
+        {by === "system" ? (
+          <ListRow appearance={{ icon: "autorenew", tone: "info" }} title={t("common:changedBy.system")} />
+        ) : (
+          <ListRow
+            appearance={{ icon: "support-agent", tone: "info" }}
+            title={joinDetails(t(`common:role.${by}`), actorName)}
+            detail={t("alerts.changedBy")}
+          />
+        )}
       </ListGroup>
       {note ? (
         <Card className="gap-1">
@@ -84,65 +85,24 @@ export function ProblemFacts({ alert }: AlertFactsProps): ReactElement {
   const { t } = useTranslation("app");
   const format = useFormatContext();
   const nowMs = useNowMs();
-  const isEnRoute = useAppStage() === "trip";
   const problem = useAlertProblem(alert);
-  const { batteryPercent } = alert.params;
+  const { problemKind, batteryPercent } = alert.params;
+  const milestones = [
+    { label: t("alerts.problemStarted"), timestamp: problem?.startedAt },
+    { label: t("alerts.problemReported"), timestamp: problem?.openedAt ?? alert.occurredAt },
+    { label: t("alerts.problemSeen"), timestamp: problem?.acknowledgedAt },
+    { label: t("alerts.resolved"), timestamp: problem?.resolvedAt },
+  ];
   return (
-    <>
-      <ListGroup>
-        {problem && (
-          <ValueRow
-            label={t("alerts.problemStarted")}
-            value={formatDateTime(format, problem.startedAt, nowMs)}
-          />
-        )}
-        <ValueRow
-          label={t("alerts.problemReported")}
-          value={formatDateTime(format, alert.occurredAt, nowMs)}
-        />
-        {problem?.acknowledgedAt ? (
-          <ValueRow
-            label={t("alerts.problemSeen")}
-            value={formatDateTime(format, problem.acknowledgedAt, nowMs)}
-          />
-        ) : null}
-        {problem?.resolvedAt ? (
-          <ValueRow label={t("alerts.resolved")} value={formatDateTime(format, problem.resolvedAt, nowMs)} />
-        ) : null}
-        {batteryPercent !== undefined && (
-          <ValueRow label={t("alerts.battery")} value={t("alerts.percent", { percent: batteryPercent })} />
-        )}
-      </ListGroup>
-      {isEnRoute && !problem?.resolvedAt && <ProblemRemedy alert={alert} />}
-    </>
-  );
-}
-
-function ProblemRemedy({ alert }: AlertFactsProps): ReactElement | null {
-  const { t } = useTranslation("app");
-  const navigation = useAppNavigation();
-  const { missingLocationPermission } = usePermissions();
-  const { requestPermission, disclosureSheet } = usePermissionRequest();
-  const { problemKind } = alert.params;
-
-  if (problemKind === "unplanned_stop" || problemKind === "stop_near_city_or_border") {
-    return (
-      <Button
-        label={t("changeStatus.title")}
-        icon="swap-horiz"
-        onPress={() => navigation.navigate("ChangeStatus")}
-      />
-    );
-  }
-  if (problemKind !== "location_off" || !missingLocationPermission) return null;
-  return (
-    <>
-      <Button
-        label={t("alerts.turnOnLocation")}
-        icon="my-location"
-        onPress={() => requestPermission(missingLocationPermission)}
-      />
-      {disclosureSheet}
-    </>
+    <ListGroup>
+      {problemKind === "low_battery" && batteryPercent !== undefined && (
+        <ValueRow label={t("alerts.battery")} value={t("alerts.percent", { percent: batteryPercent })} />
+      )}
+      {milestones.map(({ label, timestamp }) =>
+        timestamp ? (
+          <ValueRow key={label} label={label} value={formatDateTime(format, timestamp, nowMs)} />
+        ) : null,
+      )}
+    </ListGroup>
   );
 }

@@ -77,7 +77,7 @@ function PictureSource({ onPicture }: { onPicture: (picture: Picture) => void })
 
   return (
     <>
-      <Viewfinder ref={cameraRef} onReady={() => setIsCameraReady(true)} />
+      <Viewfinder ref={cameraRef} onReadyChange={setIsCameraReady} />
       <View className="gap-4 p-4">
         {capture.isError && <ErrorBanner title={t("camera.captureFailed")} />}
         <View className="flex-row items-center justify-between">

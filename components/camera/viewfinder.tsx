@@ -10,10 +10,13 @@ import { useAction } from "@/hooks/use-action";
 import type { CameraProps } from "@/lib/device/camera";
 
 type UnavailableReason = Parameters<CameraProps["onUnavailable"]>[0];
-type ViewfinderProps = PropsWithChildren<Pick<CameraProps, "ref" | "onReady" | "onQrCode">>;
+
+interface ViewfinderProps extends PropsWithChildren, Pick<CameraProps, "ref" | "onQrCode"> {
+  onReadyChange?: (isReady: boolean) => void;
+}
 
 /** The camera image with its torch button, or the reason why there is none. `children` lie over the image. */
-export function Viewfinder({ children, ...cameraProps }: ViewfinderProps): ReactElement {
+export function Viewfinder({ onReadyChange, children, ...cameraProps }: ViewfinderProps): ReactElement {
   const { t } = useTranslation("app");
   const { Camera } = useDeviceComponents();
   const { appState, links } = useAppServices().device;
@@ -56,7 +59,15 @@ export function Viewfinder({ children, ...cameraProps }: ViewfinderProps): React
   }
   return (
     <View className="flex-1 overflow-hidden rounded-card bg-surface">
-      <Camera {...cameraProps} isTorchOn={isTorchOn} onUnavailable={setUnavailableReason} />
+      <Camera
+        {...cameraProps}
+        isTorchOn={isTorchOn}
+        onReady={() => onReadyChange?.(true)}
+        onUnavailable={(reason) => {
+          setUnavailableReason(reason);
+          onReadyChange?.(false);
+        }}
+      />
       {children}
       <IconButton
         icon={isTorchOn ? "flashlight-on" : "flashlight-off"}

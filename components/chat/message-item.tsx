@@ -23,7 +23,6 @@ const STATE_ICONS = { sending: "schedule", sent: "done", read: "done-all" } as c
 interface MessageItemProps {
   message: ThreadMessage;
   isFirstOfDay: boolean;
-  /** Set when the sender differs from that of the previous message. */
   isSenderShown: boolean;
 }
 

@@ -17,7 +17,8 @@ import { MessageItem } from "./message-item";
 /** A new message scrolls into view only when the driver is not reading older ones. */
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
-export function MessageList(): ReactElement {
+/** `operatorName` is the name in the header. Senders are named only once another operator has written. */
+export function MessageList({ operatorName }: { operatorName: string | undefined }): ReactElement {
   const { t } = useTranslation("app");
   const { chat } = useAppServices();
   const { messages, hasOlderMessages, isLoading, isReadOnly } = useChat();
@@ -48,6 +49,8 @@ export function MessageList(): ReactElement {
     );
   }
 
+  const operatorMessages = messages.filter(({ senderRole }) => senderRole === "operator");
+  const hasSeveralOperators = operatorMessages.some(({ senderName }) => senderName !== operatorName);
   const olderPageIndicator = olderPage.isError ? (
     <ActionBanner
       icon="cloud-off"
@@ -73,7 +76,7 @@ export function MessageList(): ReactElement {
           <MessageItem
             message={item}
             isFirstOfDay={isFirstOfDay}
-            isSenderShown={previous?.senderName !== item.senderName}
+            isSenderShown={hasSeveralOperators && previous?.senderName !== item.senderName}
           />
         );
       }}

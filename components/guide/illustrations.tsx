@@ -24,7 +24,7 @@ export function CodeIllustration(): ReactElement {
   return (
     <>
       <RingedIcon icon="qr-code-2" isOptional />
-      <Bubble isOwn={false}>
+      <Bubble isOwn={false} className="border border-border bg-surface">
         <BubbleText isOwn={false} text={t("guide.code.example", { code: EXAMPLE_CODE })} />
       </Bubble>
       <Card className="items-center border-2 border-brand py-5">
@@ -75,7 +75,7 @@ export function StatusIllustration(): ReactElement {
   return (
     <>
       <RingedIcon icon="forum" isOptional />
-      <Bubble isOwn={false}>
+      <Bubble isOwn={false} className="border border-border bg-surface">
         <BubbleText isOwn={false} text={t("phrase.all_well")} />
       </Bubble>
       <Bubble isOwn>

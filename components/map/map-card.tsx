@@ -22,7 +22,7 @@ export function MapCard(content: MapCardProps): ReactElement {
   const { Map } = useDeviceComponents();
   const { scheme } = useTheme();
   return (
-    <View className="max-h-72 min-h-36 grow overflow-hidden rounded-card border border-border bg-mapLand">
+    <View className="max-h-[420px] min-h-36 grow overflow-hidden rounded-card border border-border bg-mapLand">
       <View pointerEvents="none" className="absolute inset-0">
         <Map {...EMPTY_MAP} {...content} cameraMode="fit" colorScheme={scheme} />
       </View>

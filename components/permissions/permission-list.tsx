@@ -94,6 +94,7 @@ function PermissionRow({ item, isGranted, isBlocking, onFix }: PermissionRowProp
           accessibilityLabel={`${t("permissions.fix")}: ${title}`}
           variant={isBlocking ? "primary" : "secondary"}
           isCompact
+          className="px-3"
           onPress={() => onFix(item.kind)}
         />
       }

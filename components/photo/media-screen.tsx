@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,7 +6,6 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { ThemeProvider } from "@/components/ui/theme-provider";
-import { ForcedSchemeContext } from "@/hooks/use-theme";
 
 interface MediaScreenProps extends PropsWithChildren {
   title: string;
@@ -18,19 +16,16 @@ interface MediaScreenProps extends PropsWithChildren {
 export function MediaScreen({ title, onClose, children }: MediaScreenProps): ReactElement {
   const { t } = useTranslation("app");
   return (
-    <ForcedSchemeContext value="dark">
-      <ThemeProvider>
-        <StatusBar style="light" />
-        <Screen className="bg-scrim">
-          <View className="flex-row items-center gap-3 px-4 py-2">
-            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t("general.close")} onPress={onClose} />
-          </View>
-          {children}
-        </Screen>
-      </ThemeProvider>
-    </ForcedSchemeContext>
+    <ThemeProvider scheme="dark">
+      <Screen className="bg-scrim">
+        <View className="flex-row items-center gap-3 px-4 py-2">
+          <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon="close" label={t("general.close")} onPress={onClose} />
+        </View>
+        {children}
+      </Screen>
+    </ThemeProvider>
   );
 }

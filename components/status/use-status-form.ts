@@ -32,13 +32,17 @@ export function createStopValues(stopReason?: StopReason): Partial<StatusFormVal
   return { stopReason, stopDurationMinutes: (stopReason && DEFAULT_STOP_MINUTES[stopReason]) ?? undefined };
 }
 
+/** After any interruption, the usual next step is to drive on, so IN_TRANSIT is preselected. */
+function createInitialValues(deliveryStatus: DeliveryStatus, isBreak: boolean): StatusFormValues {
+  if (deliveryStatus !== "IN_TRANSIT") return { note: "", status: "IN_TRANSIT" };
+  return isBreak ? { note: "", status: "STOPPED", ...createStopValues("break") } : { note: "" };
+}
+
 export function useStatusForm(isBreak: boolean): StatusForm {
   const services = useAppServices();
   const deliveryStatus = useDelivery()?.status ?? "UNLOADED";
   const [baseStatus, setBaseStatus] = useState(deliveryStatus);
-  const [values, setValues] = useState<StatusFormValues>(
-    isBreak ? { note: "", status: "STOPPED", ...createStopValues("break") } : { note: "" },
-  );
+  const [values, setValues] = useState(() => createInitialValues(deliveryStatus, isBreak));
   const changeValues: StatusForm["changeValues"] = (changes) =>
     setValues((current) => ({ ...current, ...changes }));
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { Delivery, StatusChange } from "@/common/api";
 import { isBeforeStart } from "@/common/delivery/status";
@@ -45,14 +44,16 @@ function StatusChangeRow({ change, ...position }: SegmentPosition & { change: St
       appearance={STATUS_APPEARANCE[change.to]}
       title={t(`common:status.${change.to}`)}
       detail={joinDetails(authorText, change.stopReason && t(`common:stopReason.${change.stopReason}`))}
-      trailing={
-        <View className="items-end gap-0.5">
-          <Text variant="secondary" isNumeric>
-            {formatDateTime(format, change.occurredAt, nowMs)}
-          </Text>
+      titleTrailing={
+        <Text variant="secondary" isNumeric>
+          {formatDateTime(format, change.occurredAt, nowMs)}
+        </Text>
+      }
+      detailTrailing={
+        <>
           {isUnsent && <Badge label={t("summary.unsent")} tone="warning" />}
           {change.outcome === "rejected" && <Badge label={t("summary.notApplied")} tone="textSecondary" />}
-        </View>
+        </>
       }
     >
       {change.note ? <Text className="pt-1">{change.note}</Text> : null}

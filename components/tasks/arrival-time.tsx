@@ -15,11 +15,11 @@ export function ArrivalTime({ arrival }: { arrival: PointArrival | null }): Reac
   const { t } = useTranslation("app");
   const format = useFormatContext();
   const nowMs = useNowMs();
-  if (!arrival) return <StalePositionNote className="flex-1 text-right" />;
+  if (!arrival) return <StalePositionNote className="grow basis-24 text-right" />;
 
   const time = formatDateTime(format, arrival.arrivesAt, nowMs);
   return (
-    <View accessible className="flex-1">
+    <View accessible className="grow basis-24">
       <Text variant="heading" isNumeric aria-label={t("tasks.arrivesAt", { time })} className="text-right">
         {time}
       </Text>

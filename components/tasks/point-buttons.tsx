@@ -5,7 +5,7 @@ import { View } from "react-native";
 import type { Point } from "@/common/api";
 import { Button } from "@/components/ui/button";
 
-import { useMapAppLaunch, usePointCompletion } from "./use-point-actions";
+import { useMapAppLaunch, usePointDoneUpdate } from "./use-point-actions";
 
 interface PointButtonsProps {
   point: Point;
@@ -16,7 +16,7 @@ interface PointButtonsProps {
 export function PointButtons({ point, onMarkedDone }: PointButtonsProps): ReactElement {
   const { t } = useTranslation("app");
   const openMapApp = useMapAppLaunch();
-  const { markDone, undoDone } = usePointCompletion();
+  const setPointDone = usePointDoneUpdate();
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -32,7 +32,7 @@ export function PointButtons({ point, onMarkedDone }: PointButtonsProps): ReactE
           icon="undo"
           variant="secondary"
           className="grow px-2"
-          onPress={() => undoDone(point)}
+          onPress={() => setPointDone({ point, isDone: false })}
         />
       ) : (
         <Button
@@ -40,7 +40,7 @@ export function PointButtons({ point, onMarkedDone }: PointButtonsProps): ReactE
           icon="check"
           className="grow px-2"
           onPress={() => {
-            markDone(point);
+            setPointDone({ point, isDone: true });
             onMarkedDone?.();
           }}
         />

@@ -17,25 +17,32 @@ export function useMapAppLaunch(): PointAction {
   ).mutate;
 }
 
-export function usePointCompletion(): Record<"markDone" | "undoDone", PointAction> {
+export function usePointDoneUpdate(): (update: { point: Point; isDone: boolean }) => void {
+  const { delivery } = useAppServices();
+  return useAction(
+    ({ point, isDone }: { point: Point; isDone: boolean }) => delivery.setPointDone(point.id, isDone),
+    { successFeedback: "success" },
+  ).mutate;
+}
+
+/** For a view that moves on to the following stop, and so has no Undo button of its own. */
+export function useMarkDoneWithUndo(): PointAction {
   const { t } = useTranslation("app");
   const { delivery } = useAppServices();
   const showToast = useToast();
-  const undo = useAction((point: Point) => delivery.setPointDone(point.id, false), {
-    successFeedback: "selection",
-  });
-  const completion = useAction(
+  const setPointDone = usePointDoneUpdate();
+  return useAction(
     async (point: Point) => {
       await delivery.setPointDone(point.id, true);
+      const action = { label: t("tasks.undo"), onPress: () => setPointDone({ point, isDone: false }) };
       showToast({
         icon: "check-circle",
         tone: "success",
         title: t("tasks.markedDone"),
         message: point.name,
-        action: { label: t("tasks.undo"), onPress: () => undo.mutate(point) },
+        action,
       });
     },
     { successFeedback: "success" },
-  );
-  return { markDone: completion.mutate, undoDone: undo.mutate };
+  ).mutate;
 }

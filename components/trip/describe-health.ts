@@ -12,9 +12,10 @@ const LEVEL_APPEARANCE: Record<TrackingHealth["level"], IconAppearance> = {
   critical: { icon: "error", tone: "danger" },
 };
 
-export function getHealthAppearance({ level, cause }: TrackingHealth): IconAppearance {
-  // A green check would be wrong during an outage that is still too short for a warning.
-  return level === "ok" && cause ? { icon: "cloud-off", tone: "textSecondary" } : LEVEL_APPEARANCE[level];
+export function getHealthAppearance({ level, cause, lastSentAtMs }: TrackingHealth): IconAppearance {
+  // A green check would be wrong before the first send, or in an outage that is still too short for a warning.
+  const isWaiting = level === "ok" && (cause !== null || lastSentAtMs === null);
+  return isWaiting ? { icon: "cloud-queue", tone: "textSecondary" } : LEVEL_APPEARANCE[level];
 }
 
 /** "Last sent 9 min ago · 67 queued". */

@@ -22,7 +22,7 @@ export function HealthLine(): ReactElement {
       <Pressable
         role="button"
         onPress={() => setIsSheetOpen(true)}
-        className="min-h-12 flex-row items-center gap-2 pl-4 pr-3 active:opacity-60"
+        className="min-h-12 flex-row items-center gap-2 py-1 pl-4 pr-3 active:opacity-60"
       >
         <Icon name={icon} color={tone} size={20} />
         <Text

@@ -28,7 +28,7 @@ export function HealthSheet({ health, onClose }: HealthSheetProps): ReactElement
   const { grants } = usePermissions();
   const { requestPermission } = usePermissionRequest();
   const send = useAction(() => sync.sendNow());
-  const { lastSentAtMs, nowMs, queuedCount } = health;
+  const { lastSentAtMs, nowMs, queuedCount, queuedFixCount, queuedCommandCount, queuedPhotoCount } = health;
   const { integer } = format.numberFormats;
   const explanation = health.cause ?? (health.level === "ok" ? "working" : "no_connection");
 
@@ -60,9 +60,13 @@ export function HealthSheet({ health, onClose }: HealthSheetProps): ReactElement
           label={t("health.lastPosition")}
           value={lastSentAtMs === null ? t("health.notYet") : formatAge(format, lastSentAtMs, nowMs)}
         />
-        <ValueRow label={t("health.queuedFixes")} value={integer.format(health.queuedFixCount)} />
-        <ValueRow label={t("health.queuedCommands")} value={integer.format(health.queuedCommandCount)} />
-        <ValueRow label={t("health.queuedPhotos")} value={integer.format(health.queuedPhotoCount)} />
+        <ValueRow label={t("health.queuedFixes")} value={integer.format(queuedFixCount)} />
+        {queuedCommandCount > 0 && (
+          <ValueRow label={t("health.queuedCommands")} value={integer.format(queuedCommandCount)} />
+        )}
+        {queuedPhotoCount > 0 && (
+          <ValueRow label={t("health.queuedPhotos")} value={integer.format(queuedPhotoCount)} />
+        )}
       </ListGroup>
       {!grants.batteryExemption && (
         <ActionBanner

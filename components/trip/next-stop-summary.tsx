@@ -6,12 +6,15 @@ import type { Point } from "@/common/api";
 import { joinDetails } from "@/common/format/join-details";
 import { formatDistance, formatDistanceParts } from "@/common/format/measurements";
 import { ArrivalTime } from "@/components/tasks/arrival-time";
-import { usePointCompletion } from "@/components/tasks/use-point-actions";
+import { useMarkDoneWithUndo } from "@/components/tasks/use-point-actions";
 import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useFormatContext } from "@/hooks/use-settings";
 import type { PointProgress, TripProgress } from "@/lib/trip/trip-progress";
+
+/** A more distant border would only push the stop's note out of its line. */
+const BORDER_MENTION_DISTANCE_KM = 100;
 
 interface NextStopSummaryProps {
   deliveryTitle: string;
@@ -23,12 +26,13 @@ export function NextStopSummary({ deliveryTitle, progress }: NextStopSummaryProp
   const { t } = useTranslation("app");
   const format = useFormatContext();
   const { nextStop, nextStopNumber, stopCount, nextBorder, drivenKm, completedFraction } = progress;
-  const borderText = nextBorder?.distanceKm
-    ? format.t("alert.inDistance", {
-        subject: format.t("pointType.border"),
-        distance: formatDistance(format, nextBorder.distanceKm),
-      })
-    : null;
+  const borderText =
+    nextBorder?.distanceKm && nextBorder.distanceKm <= BORDER_MENTION_DISTANCE_KM
+      ? format.t("alert.inDistance", {
+          subject: format.t("pointType.border"),
+          distance: formatDistance(format, nextBorder.distanceKm),
+        })
+      : null;
 
   return (
     <>
@@ -77,7 +81,9 @@ function SummaryLayout({ overline, title, detail, children }: SummaryLayoutProps
       <Text variant="overline" numberOfLines={1}>
         {overline}
       </Text>
-      <View className="min-h-[62px] flex-row items-center justify-between gap-3">{children}</View>
+      <View className="min-h-[62px] flex-row flex-wrap content-center items-center justify-between gap-x-3">
+        {children}
+      </View>
       <Text variant="heading" numberOfLines={1}>
         {title}
       </Text>
@@ -112,13 +118,20 @@ function ApproachFigure({ stop }: { stop: PointProgress }): ReactElement {
 
 function ArrivedFigure({ point }: { point: Point }): ReactElement {
   const { t } = useTranslation(["app", "common"]);
-  const { markDone } = usePointCompletion();
+  const markDone = useMarkDoneWithUndo();
   return (
     <>
-      <Text variant="title" tone="success" numberOfLines={1} adjustsFontSizeToFit className="shrink">
+      <Text variant="title" tone="success">
         {t("common:pointState.arrived")}
       </Text>
-      <Button label={t("tasks.markDone")} variant="secondary" isCompact onPress={() => markDone(point)} />
+      <Button
+        label={t("tasks.markDone")}
+        icon="check"
+        className="px-3"
+        variant="secondary"
+        isCompact
+        onPress={() => markDone(point)}
+      />
     </>
   );
 }

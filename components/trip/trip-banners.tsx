@@ -6,23 +6,21 @@ import { ActionBanner, Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
 
 import type { TripBanner } from "./use-trip-banners";
 
 interface TripBannerViewProps {
   banner: TripBanner;
-  numberOfLines?: number;
   onBeforeAction?: () => void;
 }
 
-export function TripBannerView({ banner, numberOfLines, onBeforeAction }: TripBannerViewProps): ReactElement {
+export function TripBannerView({ banner, onBeforeAction }: TripBannerViewProps): ReactElement {
   const { onPress } = banner;
-  if (!onPress) return <Banner {...banner} numberOfLines={numberOfLines} />;
+  if (!onPress) return <Banner {...banner} />;
   return (
     <ActionBanner
       {...banner}
-      numberOfLines={numberOfLines}
+
       onPress={() => {
         onBeforeAction?.();
         onPress();
@@ -44,11 +42,10 @@ export function CollapsedBanners({ banners }: { banners: TripBanner[] }): ReactE
         onPress={() => setIsSheetOpen(true)}
         className="active:opacity-70"
       >
-        <Pill>
+        <Pill className="gap-0.5 px-3">
           {banners.map(({ icon, tone }) => (
             <Icon key={icon} name={icon} color={tone} size={22} />
           ))}
-          <Text variant="label">+{banners.length}</Text>
         </Pill>
       </Pressable>
       {isSheetOpen && (

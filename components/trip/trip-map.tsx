@@ -67,7 +67,7 @@ export function TripMap({ delivery, progress }: TripMapProps): ReactElement {
           <WeatherChip />
         </View>
         {expandedBanners.map((banner) => (
-          <TripBannerView key={banner.icon} banner={banner} numberOfLines={2} />
+          <TripBannerView key={banner.icon} banner={{ ...banner, density: "dense" }} />
         ))}
       </View>
       {/* Both controls are at the right, because the map provider's logo is at the left. */}

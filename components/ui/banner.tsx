@@ -9,36 +9,51 @@ import { Icon } from "./icon";
 import type { IconAppearance } from "./icon-tile";
 import { Text } from "./text";
 
+const DENSITY_CLASSES = {
+  dense: "min-h-12 py-[3px]",
+  regular: "min-h-12 py-2.5",
+  roomy: "min-h-16 py-2.5",
+} as const;
+
 export interface BannerProps extends IconAppearance {
   title: string;
+  /** It follows the title on one line where both fit, and starts a new line otherwise. */
   message?: string | null;
-  numberOfLines?: number;
+  density?: keyof typeof DENSITY_CLASSES;
   trailing?: ReactNode;
 }
 
 /** The tint lies on an opaque surface, so that the banner is readable over the map. */
-export function Banner({ icon, tone, title, message, numberOfLines, trailing }: BannerProps): ReactElement {
+export function Banner({
+  icon,
+  tone,
+  title,
+  message,
+  density = "regular",
+  trailing,
+}: BannerProps): ReactElement {
   const { tint, border } = TONE_CLASSES[tone];
   return (
     <View className="rounded-tile bg-surface">
       <View
         className={mergeClasses(
-          "min-h-12 flex-row items-center gap-2.5 rounded-tile border px-3 py-0.5",
+          "flex-row items-center gap-2.5 rounded-tile border px-3",
+          DENSITY_CLASSES[density],
           tint,
           border,
         )}
       >
         <Icon name={icon} color={tone} size={22} />
-        <Text
-          variant="secondary"
-          numberOfLines={numberOfLines}
-          className={mergeClasses("flex-1 text-text", !numberOfLines && "py-2")}
-        >
-          <Text variant="secondaryLabel" className="font-bold">
+        <View className="flex-1 flex-row flex-wrap gap-x-1">
+          <Text variant="secondaryLabel" className="shrink font-bold">
             {title}
           </Text>
-          {message ? ` ${message}` : null}
-        </Text>
+          {message ? (
+            <Text variant="secondary" className="shrink text-text">
+              {message}
+            </Text>
+          ) : null}
+        </View>
         {trailing}
       </View>
     </View>

@@ -9,7 +9,12 @@ export function BrandHeader({ children }: PropsWithChildren): ReactElement {
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       <BrandMark />
-      <Text variant="heading" numberOfLines={1} className="flex-1 font-extrabold">
+      <Text
+        variant="heading"
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="flex-1 text-[21px] font-extrabold"
+      >
         Kilopost
       </Text>
       {children}

@@ -4,7 +4,9 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 
 import { mergeClasses } from "@/common/presentation/merge-classes";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
+import { useScrollOverflow } from "@/hooks/use-scroll-overflow";
 
+import { Footer } from "./footer";
 import { Screen } from "./screen";
 
 /** Room below the focused field's caret for the rest of the field and its error. */
@@ -27,10 +29,12 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   return (
     <Screen>
       {header}
       <KeyboardAwareScrollView
+        {...measurementProps}
         bottomOffset={footerHeight + keyboardClearanceDp}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
@@ -40,12 +44,12 @@ export function ScrollScreen({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView testID="keyboard-sticky-footer" offset={{ opened: bottomInset }}>
-          <View
-            className="gap-3 bg-background px-4 py-3"
+          <Footer
+            hasDivider={isOverflowing}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </Footer>
         </KeyboardStickyView>
       ) : null}
     </Screen>

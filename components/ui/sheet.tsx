@@ -4,6 +4,9 @@ import { Pressable, ScrollView, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useScrollOverflow } from "@/hooks/use-scroll-overflow";
+
+import { Footer } from "./footer";
 import { IconButton } from "./icon-button";
 import { type IconAppearance, IconTile } from "./icon-tile";
 import { Modal } from "./modal";
@@ -21,6 +24,7 @@ export interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, message, appearance, footer, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation("app");
   const insets = useSafeAreaInsets();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   return (
     <Modal onClose={onClose}>
       <View className="flex-1 bg-scrim/60" style={{ paddingTop: insets.top }}>
@@ -44,11 +48,15 @@ export function Sheet({ title, message, appearance, footer, onClose, children }:
               </Text>
               <IconButton icon="close" label={t("general.close")} variant="plain" onPress={onClose} />
             </View>
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 px-4 pb-3">
+            <ScrollView
+              {...measurementProps}
+              alwaysBounceVertical={false}
+              contentContainerClassName="gap-3 px-4 pb-3"
+            >
               {message ? <Text tone="textSecondary">{message}</Text> : null}
               {children}
             </ScrollView>
-            {footer ? <View className="gap-3 px-4 pb-3 pt-2">{footer}</View> : null}
+            {footer ? <Footer hasDivider={isOverflowing}>{footer}</Footer> : null}
           </View>
         </Animated.View>
       </View>

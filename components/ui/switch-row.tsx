@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { Pressable, Switch, View } from "react-native";
+import { Pressable, View } from "react-native";
 
-import { useTheme } from "@/hooks/use-theme";
+import { mergeClasses } from "@/common/presentation/merge-classes";
 
+import { Icon } from "./icon";
 import { ListRow, type ListRowProps } from "./list-row";
 
 interface SwitchRowProps extends Omit<ListRowProps, "trailing"> {
@@ -10,9 +11,8 @@ interface SwitchRowProps extends Omit<ListRowProps, "trailing"> {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control, because the switch alone is smaller than a touch target. */
+/** The whole row is the control, because a switch alone is smaller than a touch target. */
 export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElement {
-  const { palette } = useTheme();
   return (
     <Pressable
       role="switch"
@@ -20,18 +20,22 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElem
       onPress={() => onChange(!isOn)}
       className="active:opacity-60"
     >
-      <ListRow
-        {...row}
-        trailing={
-          <View aria-hidden pointerEvents="none">
-            <Switch
-              value={isOn}
-              trackColor={{ false: palette.mapBorder, true: palette.brand }}
-              thumbColor={palette.onScrim}
-            />
-          </View>
-        }
-      />
+      <ListRow {...row} trailing={<SwitchIndicator isOn={isOn} />} />
     </Pressable>
+  );
+}
+
+function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
+  return (
+    <View
+      className={mergeClasses(
+        "w-[52px] rounded-full p-1",
+        isOn ? "items-end bg-brand" : "items-start bg-textSecondary/50",
+      )}
+    >
+      <View className="h-6 w-6 items-center justify-center rounded-full bg-onScrim">
+        {isOn && <Icon name="check" color="onBrand" size={16} />}
+      </View>
+    </View>
   );
 }

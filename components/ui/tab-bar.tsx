@@ -14,6 +14,7 @@ const ICON_SIZE_DP = 27;
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View
+      testID="tab-bar"
       role="tablist"
       className="flex-row border-t border-border bg-surface"
       style={{ paddingBottom: insets.bottom }}

@@ -10,16 +10,18 @@ import { Text } from "./text";
 interface TimelineRowProps extends PropsWithChildren, SegmentPosition {
   appearance: IconAppearance;
   title: string;
+  titleTrailing: ReactNode;
   detail: string;
-  trailing: ReactNode;
+  detailTrailing: ReactNode;
 }
 
 /** A row whose icon is joined by a line to those of its neighbours. */
 export function TimelineRow({
   appearance,
   title,
+  titleTrailing,
   detail,
-  trailing,
+  detailTrailing,
   isFirst,
   isLast,
   children,
@@ -32,11 +34,16 @@ export function TimelineRow({
       </View>
       <View className={mergeClasses("flex-1", !isLast && "pb-4")}>
         <View className="flex-row items-start gap-2">
-          <View className="flex-1">
-            <Text variant="label">{title}</Text>
-            <Text variant="secondary">{detail}</Text>
-          </View>
-          {trailing}
+          <Text variant="label" className="flex-1">
+            {title}
+          </Text>
+          {titleTrailing}
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="secondary" className="shrink">
+            {detail}
+          </Text>
+          {detailTrailing}
         </View>
         {children}
       </View>

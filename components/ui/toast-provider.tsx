@@ -8,6 +8,8 @@ import { ActionBanner } from "./banner";
 import { TopOverlay } from "./top-overlay";
 
 const TOAST_DURATION_MS = 8_000;
+/** A plain confirmation needs no reaction, so it uncovers the header sooner. */
+const CONFIRMATION_DURATION_MS = 3_000;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation("app");
@@ -16,7 +18,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const isConfirmation = toast.tone === "success" && !toast.action;
+    const timer = setTimeout(
+      () => setToast(null),
+      isConfirmation ? CONFIRMATION_DURATION_MS : TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -30,6 +36,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
             tone={toast.tone}
             title={toast.title}
             message={toast.message}
+            density="roomy"
             actionLabel={toast.action?.label ?? t("general.ok")}
             onPress={() => {
               setToast(null);

@@ -1,20 +1,25 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { View, type ViewStyle } from "react-native";
+import type { ViewStyle } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useTheme } from "@/hooks/use-theme";
+
 import { TRANSITION_DURATION_MS } from "./motion";
 
-const POSITION: ViewStyle = { position: "absolute", top: 0, left: 0, right: 0 };
+const FRAME: ViewStyle = { position: "absolute", left: 12, right: 12, marginTop: 8, borderRadius: 18 };
+const SHADOW_ALPHA_HEX = "66";
 
-/** Covers the current screen's header, where it hides neither the main action nor the keyboard. */
+/** Floats over the current screen's header, where it hides neither the main action nor the keyboard. */
 export function TopOverlay({ children }: PropsWithChildren): ReactElement {
   const { top } = useSafeAreaInsets();
+  const { palette } = useTheme();
   return (
-    <Animated.View entering={FadeInUp.duration(TRANSITION_DURATION_MS)} style={POSITION}>
-      <View className="border-b border-border bg-background" style={{ paddingTop: top }}>
-        <View className="min-h-[76px] justify-center px-4 py-3">{children}</View>
-      </View>
+    <Animated.View
+      entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
+      style={{ ...FRAME, top, boxShadow: `0 6px 24px ${palette.scrim}${SHADOW_ALPHA_HEX}` }}
+    >
+      {children}
     </Animated.View>
   );
 }

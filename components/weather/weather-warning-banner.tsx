@@ -15,13 +15,15 @@ export function WeatherWarningBanner(): ReactElement | null {
   if (!lastWarning) return null;
 
   const { icon, tone, title, detail } = describeAlert(format, lastWarning);
+  // A distance ahead was true only when the warning was issued.
+  const issueTime = lastWarning.params.distanceKm ? formatClockTime(format, lastWarning.occurredAt) : null;
   return (
     <ActionBanner
       icon={icon}
       tone={tone}
       title={`${title}.`}
-      message={joinDetails(detail, formatClockTime(format, lastWarning.occurredAt))}
-      numberOfLines={2}
+      message={joinDetails(detail, issueTime)}
+      density="dense"
       onPress={() => navigation.navigate("AlertDetail", { clientId: lastWarning.clientId })}
     />
   );

@@ -9,15 +9,15 @@ import (
 )
 
 const (
-	stripsPerDegree = 20
+	stripsPerDegree = 8
 	probeCount      = 8
 	noCountry       = ""
 )
 
-// chain is a run of consecutive edges of one country's outline.
+// chain is a run of consecutive edges of one outline. It holds indexes, because slices would double the strip index.
 type chain struct {
-	country  string
-	vertices []orb.Point
+	outline               *outline
+	firstIndex, lastIndex int32
 }
 
 // loadStripIndex groups the outline edges by strips of longitude, so that a point-in-polygon test
@@ -25,21 +25,21 @@ type chain struct {
 var loadStripIndex = sync.OnceValue(func() map[int][]chain {
 	strips := map[int][]chain{}
 	for _, outline := range loadOutlines() {
-		indexOutline(strips, outline)
+		indexOutline(strips, &outline)
 	}
 	return strips
 })
 
-func indexOutline(strips map[int][]chain, outline outline) {
+func indexOutline(strips map[int][]chain, outline *outline) {
 	ring := outline.ring
-	startIndex := 0
-	for index, vertex := range ring {
-		startStrip, strip := calculateStripIndex(ring[startIndex]), calculateStripIndex(vertex)
-		if strip == startStrip && index < len(ring)-1 {
+	var startIndex int32
+	for index := int32(0); int(index) < len(ring); index++ {
+		startStrip, strip := calculateStripIndex(ring[startIndex]), calculateStripIndex(ring[index])
+		if strip == startStrip && int(index) < len(ring)-1 {
 			continue
 		}
 		for key := min(startStrip, strip); key <= max(startStrip, strip); key++ {
-			strips[key] = append(strips[key], chain{country: outline.country, vertices: ring[startIndex : index+1]})
+			strips[key] = append(strips[key], chain{outline: outline, firstIndex: startIndex, lastIndex: index})
 		}
 		startIndex = index
 	}
@@ -55,10 +55,13 @@ func calculateStripIndex(position orb.Point) int {
 func findCountry(position orb.Point) string {
 	country, intersectionCount := noCountry, 0
 	for _, chain := range loadStripIndex()[calculateStripIndex(position)] {
-		if chain.country != country && intersectionCount%2 == 1 {
+		if !chain.outline.bound.Contains(position) {
+			continue
+		}
+		if chain.outline.country != country && intersectionCount%2 == 1 {
 			break
 		}
-		country = chain.country
+		country = chain.outline.country
 		intersectionCount += chain.countIntersectionsNorthOf(position)
 	}
 	if intersectionCount%2 == 0 {
@@ -69,8 +72,8 @@ func findCountry(position orb.Point) string {
 
 func (c chain) countIntersectionsNorthOf(position orb.Point) int {
 	count := 0
-	for index := 1; index < len(c.vertices); index++ {
-		start, end := c.vertices[index-1], c.vertices[index]
+	for index := c.firstIndex; index < c.lastIndex; index++ {
+		start, end := c.outline.ring[index], c.outline.ring[index+1]
 		if (start.Lon() > position.Lon()) == (end.Lon() > position.Lon()) {
 			continue
 		}

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"runtime/debug"
 	"slices"
 	"strings"
 	"sync"
@@ -49,12 +50,15 @@ var (
 	errRateExceeded     = &closeError{websocket.ClosePolicyViolation, "frame rate limit exceeded"}
 	errMalformedFrame   = &closeError{websocket.CloseInvalidFramePayloadData, "frame is not {event, data, ackId?}"}
 	errEventsMissed     = &closeError{websocket.CloseTryAgainLater, "fleet events were missed"}
+	errInternal         = &closeError{websocket.CloseInternalServerErr, "unexpected server error"}
 	errServerStopping   = &closeError{websocket.CloseGoingAway, "server is stopping"}
 )
 
 // NewHandler returns the handler of GET /ws.
 func (h *Hub) NewHandler() fiber.Handler {
-	upgrade := websocket.New(h.serveConnection, websocket.Config{WriteBufferPool: &sync.Pool{}})
+	// Returning at once leaves the socket open, and frees the HTTP request that opened it.
+	startConnection := func(conn *websocket.Conn) { go h.serveConnection(conn) }
+	upgrade := websocket.New(startConnection, websocket.Config{WriteBufferPool: &sync.Pool{}})
 	return func(c fiber.Ctx) error {
 		if origin := c.Get(fiber.HeaderOrigin); !h.isAllowedOrigin(origin, c.Host()) {
 			return apperror.New(apitypes.ErrorCodeForbidden, "origin %q is not in ALLOWED_ORIGINS", origin)
@@ -74,6 +78,7 @@ func (h *Hub) isAllowedOrigin(origin, host string) bool {
 func (h *Hub) serveConnection(conn *websocket.Conn) {
 	ctx, cancel := context.WithCancelCause(context.Background())
 	defer cancel(errServerStopping)
+	defer h.recoverPanic(cancel)
 	// Closing from another goroutine also interrupts a blocked read or write.
 	context.AfterFunc(ctx, func() { h.closeConnection(conn, context.Cause(ctx)) })
 
@@ -86,6 +91,13 @@ func (h *Hub) serveConnection(conn *websocket.Conn) {
 	frames := make(chan []byte)
 	go func() { cancel(h.readFrames(ctx, conn, frames)) }()
 	cancel(current.serve(ctx, frames))
+}
+
+func (h *Hub) recoverPanic(cancel context.CancelCauseFunc) {
+	if value := recover(); value != nil {
+		h.options.Logger.Error("socket panicked", "panic", value, "stack", string(debug.Stack()))
+		cancel(errInternal)
+	}
 }
 
 func (h *Hub) readFrames(ctx context.Context, conn *websocket.Conn, frames chan<- []byte) error {

@@ -33,7 +33,10 @@ type socket struct {
 
 func dialSocket(t testing.TB, server *apitest.Server, header http.Header) (*socket, error) {
 	t.Helper()
-	conn, _, err := websocket.Dial(t.Context(), server.URL+"/ws", &websocket.DialOptions{HTTPHeader: header})
+	conn, response, err := websocket.Dial(t.Context(), server.URL+"/ws", &websocket.DialOptions{HTTPHeader: header})
+	if response != nil && response.Body != nil {
+		require.NoError(t, response.Body.Close())
+	}
 	if err == nil {
 		t.Cleanup(func() { _ = conn.CloseNow() })
 	}

@@ -25,6 +25,8 @@ CREATE INDEX deliveries_view_idx ON deliveries (list_view, created_at, id);
 CREATE INDEX deliveries_attention_candidate_idx ON deliveries (created_at, id)
     WHERE unread_message_count > 0 OR list_view IN ('active', 'not_started');
 CREATE INDEX deliveries_search_idx ON deliveries USING gin (search_title gin_trgm_ops, search_identifiers gin_trgm_ops);
+-- A search for one or two characters has no trigram. Its counts scan this index, a fifth of the table's size.
+CREATE INDEX deliveries_short_search_idx ON deliveries (list_view) INCLUDE (driver_id, search_title, search_identifiers);
 
 CREATE INDEX points_due_idx ON points (delivery_id) WHERE due_at IS NOT NULL AND state = 'pending';
 

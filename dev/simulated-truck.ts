@@ -76,12 +76,12 @@ export class SimulatedTruck {
 
   /** Sets the clock `lagMs` behind the present. Call it before Start, since a fix must not predate the last one. */
   rewindClock(lagMs: number): void {
-    this.device.clock.advanceTime(this.clockLagMs - lagMs);
+    this.device.clock.advanceTime(this.clockLagMs - Math.ceil(lagMs));
   }
 
   /** Runs one location task at the current time. */
   reportLocation(): Promise<void> {
-    return this.emitLocations([this.device.clock.getNowMs()]);
+    return this.emitLocations([this.moveUntil(this.device.clock.getNowMs())]);
   }
 
   /** Drives at once, as far as `clockLagMs` allows. */
@@ -91,42 +91,45 @@ export class SimulatedTruck {
 
   /** Lets time pass at once, as far as `clockLagMs` allows; parked, unless `speedKmh` is given. */
   async skipTime(durationMs: number, speedKmh = 0): Promise<void> {
-    const { clock } = this.device;
-    const previousSpeedKmh = this.speedKmh;
-    this.setSpeed(speedKmh);
-    for (
-      let remainingMs = Math.min(durationMs, this.clockLagMs);
-      remainingMs > 0;
-      remainingMs -= SKIP_TASK_INTERVAL_MS
-    ) {
-      const stepMs = Math.floor(Math.min(remainingMs, SKIP_TASK_INTERVAL_MS));
-      const startMs = clock.getNowMs();
-      const length = Math.ceil(stepMs / SKIP_LOCATION_INTERVAL_MS);
-      const timesMs = Array.from({ length }, (_item, index) => startMs + index * SKIP_LOCATION_INTERVAL_MS);
-      clock.advanceTime(stepMs);
-      await this.emitLocations([...timesMs, startMs + stepMs]);
+    let remainingMs = Math.floor(Math.min(durationMs, this.clockLagMs));
+    while (remainingMs > 0) {
+      const stepMs = Math.min(remainingMs, SKIP_TASK_INTERVAL_MS);
+      await this.emitLocations(this.advanceClock(stepMs, speedKmh));
+      remainingMs -= stepMs;
     }
-    this.setSpeed(previousSpeedKmh);
   }
 
-  private async emitLocations(timesMs: number[]): Promise<void> {
-    const locations = timesMs.map((timeMs) => this.moveUntil(timeMs)).filter((location) => location !== null);
+  /** Returns the locations of the skipped period. */
+  private advanceClock(durationMs: number, speedKmh: number): (DeviceLocation | null)[] {
+    const startMs = this.device.clock.getNowMs();
+    this.moveUntil(startMs);
+    const locations = Array.from(
+      { length: Math.ceil(durationMs / SKIP_LOCATION_INTERVAL_MS) + 1 },
+      (_item, index) =>
+        this.moveUntil(startMs + Math.min(index * SKIP_LOCATION_INTERVAL_MS, durationMs), speedKmh),
+    );
+    this.device.clock.advanceTime(durationMs);
+    return locations;
+  }
+
+  private async emitLocations(candidates: (DeviceLocation | null)[]): Promise<void> {
+    const locations = candidates.filter((location) => location !== null);
     const { foregroundLocation, locationServices } = this.device.permissions.grants;
-    if (locations.length > 0 && foregroundLocation && locationServices)
-      await this.device.location.emitLocations(locations);
+    if (locations.length === 0 || !foregroundLocation || !locationServices) return;
+    await this.device.location.emitLocations(locations);
   }
 
   /** Returns null while no delivery is tracked. */
-  private moveUntil(timestampMs: number): DeviceLocation | null {
+  private moveUntil(timestampMs: number, speedKmh = this.speedKmh): DeviceLocation | null {
     const journey = this.getJourney(timestampMs);
     if (!journey) return null;
     const { route } = journey;
-    const drivenKm = (this.speedKmh * (timestampMs - journey.timeMs)) / HOUR_MS;
+    const drivenKm = (speedKmh * (timestampMs - journey.timeMs)) / HOUR_MS;
     journey.offsetKm = Math.min(journey.offsetKm + drivenKm, route.lengthKm);
     journey.timeMs = timestampMs;
 
     const location = createLocationAtOffset(route, journey.offsetKm);
-    return location && { ...location, speedKmh: this.hasArrived ? 0 : this.speedKmh, timestampMs };
+    return location && { ...location, speedKmh: this.hasArrived ? 0 : speedKmh, timestampMs };
   }
 
   /** A delivery that already has a position, as after a reload, continues from there. */

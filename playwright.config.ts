@@ -44,13 +44,18 @@ export default defineConfig<ProjectOptions>({
     { name: "desk-build", ...buildProject, testMatch: "desk.setup.ts" },
     { name: "preview-build", ...buildProject, testMatch: "preview.setup.ts" },
     { name: "desk", testDir: "tests/browser/desk", dependencies: ["desk-build"] },
-    { name: "journeys", testDir: "tests/browser/journeys", dependencies: ["desk-build", "preview-build"] },
+    {
+      name: "journeys",
+      testDir: "tests/browser/journeys",
+      dependencies: ["desk-build", "preview-build"],
+      use: { servesPreview: true },
+    },
     { name: "screenshots-desk", testDir: "tests/screenshots/desk", dependencies: ["desk-build"] },
     {
       name: "screenshots-phone",
       testDir: "tests/screenshots/phone",
       dependencies: ["preview-build"],
-      use: { servesDesk: false },
+      use: { servesDesk: false, servesPreview: true },
     },
   ],
 });

@@ -8,9 +8,10 @@ import { logInOperator, type SignedInUser } from "../api";
 import { getBuildPath } from "../test-run";
 import { startTestServer, type TestServer } from "../test-server";
 
+/** A project serves only what its dependencies build. */
 export interface ProjectOptions {
-  /** False in a project that does not build the desk. */
   servesDesk: boolean;
+  servesPreview: boolean;
 }
 
 interface TestFixtures extends ProjectOptions {
@@ -19,27 +20,22 @@ interface TestFixtures extends ProjectOptions {
   /** A server with an empty database for each test. `baseURL` is its address. */
   server: TestServer;
   operator: SignedInUser;
+  previewUrl: string;
   /** Opens the phone app alone in `page`, filling its viewport. */
   openPreview(page: Page): Promise<JSHandle<PreviewHandle>>;
 }
 
-interface WorkerFixtures {
-  previewUrl: string;
-}
-
-export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+export const test = baseTest.extend<TestFixtures>({
   servesDesk: [true, { option: true }],
+  servesPreview: [false, { option: true }],
   serverEnvironment: [{}, { option: true }],
 
-  previewUrl: [
-    async ({}, provide) => {
-      // `dev` reads the directory per request, so it may be absent in a project that never opens the preview.
-      const fileServer = await startHttpServer(sirv(getBuildPath("preview"), { dev: true }));
-      await provide(fileServer.url);
-      await fileServer.stop();
-    },
-    { scope: "worker" },
-  ],
+  async previewUrl({ servesPreview }, provide) {
+    if (!servesPreview) return provide("");
+    const fileServer = await startHttpServer(sirv(getBuildPath("preview")));
+    await provide(fileServer.url);
+    await fileServer.stop();
+  },
 
   async server({ servesDesk, serverEnvironment, previewUrl }, provide, testInfo) {
     const server = await startTestServer({

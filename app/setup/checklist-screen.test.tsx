@@ -5,7 +5,7 @@ import { joinFakeDelivery } from "@/tests/fixtures/fake-api-trip";
 import { renderApp } from "@/tests/fixtures/render-app";
 import { silenceWarnings } from "@/tests/fixtures/silence-warnings";
 import type { TestPhone } from "@/tests/fixtures/test-phone";
-import { findButton, goBack, tapButton } from "@/tests/fixtures/user-actions";
+import { findButton, goBack, takePhoto, tapButton } from "@/tests/fixtures/user-actions";
 
 silenceWarnings();
 
@@ -48,8 +48,10 @@ it("leaves the delivery on Back after a confirmation", async () => {
 });
 
 describe("camera", () => {
+  let phone: TestPhone;
+
   beforeEach(async () => {
-    await renderChecklist();
+    phone = await renderChecklist();
     await tapButton("Take photo: Seal");
   });
 
@@ -65,6 +67,17 @@ describe("camera", () => {
     await tapButton("Retake");
 
     expect(await findButton("Take the photo")).toBeEnabled();
+  });
+
+  it("keeps the picture for another attempt when its save fails", async () => {
+    phone.device.storage.isFull = true;
+    await takePhoto();
+    await screen.findByRole("alert");
+    phone.device.storage.isFull = false;
+
+    await tapButton("Use photo");
+
+    expect(await screen.findByRole("checkbox", { name: /Seal/, checked: true })).toBeOnTheScreen();
   });
 
   it("accepts a library photo when the camera permission is denied", async () => {

@@ -19,8 +19,8 @@ import { Viewfinder } from "./viewfinder";
 interface PhotoCaptureProps {
   title: string;
   acceptLabel?: string;
-  /** `onClose` follows it. */
-  onAccept: (picture: Picture) => void;
+  /** `onClose` follows its success. If it rejects, the picture stays on screen with the error. */
+  onAccept: (picture: Picture) => Promise<void> | void;
   onClose: () => void;
 }
 
@@ -28,27 +28,36 @@ interface PhotoCaptureProps {
 export function PhotoCapture({ title, acceptLabel, onAccept, onClose }: PhotoCaptureProps): ReactElement {
   const { t } = useTranslation("app");
   const [picture, setPicture] = useState<Picture | null>(null);
+  const save = useAction(onAccept, { successFeedback: "success", hasInlineError: true });
+
+  function discardPicture(): void {
+    if (save.isPending) return;
+    save.reset();
+    setPicture(null);
+  }
+
   return (
-    <Modal onClose={picture ? () => setPicture(null) : onClose}>
+    <Modal onClose={picture ? discardPicture : onClose}>
       <MediaScreen title={picture ? t("camera.reviewTitle") : title} onClose={onClose}>
         {picture ? (
           <>
             <ZoomablePhoto uri={picture.uri} />
-            <View className="flex-row gap-3 p-4">
-              <Button
-                label={t("camera.retake")}
-                variant="secondary"
-                className="flex-1"
-                onPress={() => setPicture(null)}
-              />
-              <Button
-                label={acceptLabel ?? t("camera.accept")}
-                className="flex-1"
-                onPress={() => {
-                  onAccept(picture);
-                  onClose();
-                }}
-              />
+            <View className="gap-3 p-4">
+              {save.errorText !== null && <ErrorBanner title={save.errorText} />}
+              <View className="flex-row gap-3">
+                <Button
+                  label={t("camera.retake")}
+                  variant="secondary"
+                  className="flex-1 px-2"
+                  onPress={discardPicture}
+                />
+                <Button
+                  label={acceptLabel ?? t("camera.accept")}
+                  isBusy={save.isPending}
+                  className="flex-1 px-2"
+                  onPress={() => save.mutate(picture, { onSuccess: onClose })}
+                />
+              </View>
             </View>
           </>
         ) : (

@@ -12,7 +12,6 @@ import { IconButton } from "@/components/ui/icon-button";
 import { TextInput } from "@/components/ui/text-input";
 import { useAppServices } from "@/hooks/app-context";
 import { useAction } from "@/hooks/use-action";
-import type { Picture } from "@/lib/device/photos";
 
 export function Composer(): ReactElement {
   const { t } = useTranslation(["app", "common"]);
@@ -20,13 +19,12 @@ export function Composer(): ReactElement {
   const [draft, setDraft] = useState(() => chat.getDraft());
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const draftSave = useAction((text: string) => chat.saveDraft(text));
-  const instantSend = useAction(
-    (content: { phraseKey?: PhraseKey; picture?: Picture }) => chat.sendMessage(content),
-    { successFeedback: "selection" },
-  );
+  const phraseSend = useAction((phraseKey: PhraseKey) => chat.sendMessage({ phraseKey }), {
+    successFeedback: "selection",
+  });
   const textSend = useAction(
     async (text: string) => {
-      await chat.sendMessage({ text: text.trim() });
+      await chat.sendMessage({ text });
       // Keeps whatever was typed while the message was being saved.
       setDraft((current) => current.replace(text, ""));
     },
@@ -43,7 +41,7 @@ export function Composer(): ReactElement {
             <Chip
               key={phraseKey}
               label={t(`common:phrase.${phraseKey}`)}
-              onPress={() => instantSend.mutate({ phraseKey })}
+              onPress={() => phraseSend.mutate(phraseKey)}
             />
           ))}
         </ChipRow>
@@ -85,7 +83,7 @@ export function Composer(): ReactElement {
         <PhotoCapture
           title={t("photo.add")}
           acceptLabel={t("chat.sendPhoto")}
-          onAccept={(picture) => instantSend.mutate({ picture })}
+          onAccept={(picture) => chat.sendMessage({ picture })}
           onClose={() => setIsCameraOpen(false)}
         />
       )}

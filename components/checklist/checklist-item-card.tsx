@@ -12,7 +12,6 @@ import { Text } from "@/components/ui/text";
 import { useAppServices } from "@/hooks/app-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormatContext } from "@/hooks/use-settings";
-import type { Picture } from "@/lib/device/photos";
 
 import { CheckMark } from "./check-mark";
 
@@ -26,13 +25,9 @@ export function ChecklistItemCard({ item, isCurrent }: ChecklistItemCardProps): 
   const format = useFormatContext();
   const { delivery } = useAppServices();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const update = useAction(
-    (change: { done: boolean; picture?: Picture }) =>
-      delivery.setChecklistItem({ itemId: item.id, ...change }),
-    {
-      successFeedback: "selection",
-    },
-  );
+  const toggle = useAction(() => delivery.setChecklistItem({ itemId: item.id, done: !item.done }), {
+    successFeedback: "selection",
+  });
 
   return (
     <Card isHighlighted={isCurrent} className="p-0">
@@ -41,7 +36,7 @@ export function ChecklistItemCard({ item, isCurrent }: ChecklistItemCardProps): 
         <Pressable
           role="checkbox"
           aria-checked={item.done}
-          onPress={() => (item.requiresPhoto ? setIsCameraOpen(true) : update.mutate({ done: !item.done }))}
+          onPress={() => (item.requiresPhoto ? setIsCameraOpen(true) : toggle.mutate())}
           className="flex-1 flex-row items-center gap-3 p-4 active:opacity-60"
         >
           <CheckMark isChecked={item.done} />
@@ -66,7 +61,7 @@ export function ChecklistItemCard({ item, isCurrent }: ChecklistItemCardProps): 
           accessibilityLabel={`${t("checklist.takePhoto")}: ${item.label}`}
           icon="photo-camera"
           variant="secondary"
-          isBusy={update.isPending}
+
           className="mx-4 mb-4"
           onPress={() => setIsCameraOpen(true)}
         />
@@ -74,7 +69,7 @@ export function ChecklistItemCard({ item, isCurrent }: ChecklistItemCardProps): 
       {isCameraOpen && (
         <PhotoCapture
           title={item.label}
-          onAccept={(picture) => update.mutate({ done: true, picture })}
+          onAccept={(picture) => delivery.setChecklistItem({ itemId: item.id, done: true, picture })}
           onClose={() => setIsCameraOpen(false)}
         />
       )}

@@ -32,6 +32,7 @@ export function TripScreen(): ReactElement | null {
         {/* It scrolls only when large text leaves too little room beside the map's minimum height. */}
         <ScrollView
           testID="trip-details"
+          className="grow-0"
           alwaysBounceVertical={false}
           contentContainerClassName="gap-2.5 px-4 pt-3.5"
         >

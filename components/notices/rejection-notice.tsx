@@ -34,7 +34,10 @@ export function RejectionNotice(): ReactElement | null {
           detail={t([`common:error.${rejection.errorCode}`, "common:error.internal_error"])}
         />
         {rejection.text ? (
-          <ScrollView className="mb-2 max-h-28 rounded-tile bg-background" contentContainerClassName="p-3">
+          <ScrollView
+            className="mb-2 max-h-28 grow-0 rounded-tile bg-background"
+            contentContainerClassName="p-3"
+          >
             <Text selectable>{rejection.text}</Text>
           </ScrollView>
         ) : null}

@@ -32,7 +32,7 @@ export function ListGroup({ title, footnote, children }: ListGroupProps): ReactE
   );
 }
 
-export function SectionTitle({ title }: { title: string }): ReactElement {
+function SectionTitle({ title }: { title: string }): ReactElement {
   return (
     <Text role="heading" variant="overline" className="pt-2">
       {title}

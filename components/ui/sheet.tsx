@@ -50,6 +50,7 @@ export function Sheet({ title, message, appearance, footer, onClose, children }:
             </View>
             <ScrollView
               {...measurementProps}
+              className="grow-0"
               alwaysBounceVertical={false}
               contentContainerClassName="gap-3 px-4 pb-3"
             >

@@ -28,9 +28,9 @@ export function TimelineRow({
 }: TimelineRowProps): ReactElement {
   return (
     <View className={mergeClasses("flex-row gap-3", isFirst && "pt-3", isLast && "pb-3")}>
-      <View className="items-center">
+      <View className={mergeClasses(!isLast && "min-h-16")}>
         <IconTile icon={appearance.icon} tone={appearance.tone} />
-        {!isLast && <View className="my-1 min-h-3 w-0.5 grow rounded-full bg-border" />}
+        {!isLast && <View className="absolute bottom-1 left-[21px] top-12 w-0.5 rounded-full bg-border" />}
       </View>
       <View className={mergeClasses("flex-1", !isLast && "pb-4")}>
         <View className="flex-row items-start gap-2">

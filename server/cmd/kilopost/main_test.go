@@ -18,7 +18,7 @@ import (
 func setEnvironment(t *testing.T) {
 	t.Helper()
 	for name, value := range map[string]string{
-		"DATABASE_URL":    databasetest.CreateAtVersion(t, 0),
+		"DATABASE_URL":    databasetest.CreateEmpty(t),
 		"REDIS_URL":       apitest.GetRedisURL(),
 		"JWT_SECRET":      strings.Repeat("x", 32),
 		"HTTP_ADDRESS":    "127.0.0.1:0",

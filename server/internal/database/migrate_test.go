@@ -32,7 +32,7 @@ func countMigrations(t *testing.T) int {
 
 func TestReplicasThatStartTogetherApplyEachMigrationOnce(t *testing.T) {
 	t.Parallel()
-	pool := mustOpenPool(t, databasetest.CreateAtVersion(t, 0))
+	pool := mustOpenPool(t, databasetest.CreateEmpty(t))
 
 	var totalCount atomic.Int64
 	var replicas sync.WaitGroup

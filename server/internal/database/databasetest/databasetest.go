@@ -5,8 +5,6 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
-	"fmt"
-	"math"
 	"net/url"
 	"os"
 	"strings"
@@ -31,11 +29,16 @@ const defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=di
 // The database is dropped when the test passes.
 func Create(t testing.TB) string {
 	t.Helper()
-	return CreateAtVersion(t, math.MaxInt64)
+	return createDatabase(t, gooseMigrator{})
 }
 
-// CreateAtVersion is Create with only the migrations up to version. Version 0 is an empty database.
-func CreateAtVersion(t testing.TB, version int64) string {
+// CreateEmpty is Create without the migrations.
+func CreateEmpty(t testing.TB) string {
+	t.Helper()
+	return createDatabase(t, pgtestdb.NoopMigrator{})
+}
+
+func createDatabase(t testing.TB, migrator pgtestdb.Migrator) string {
 	t.Helper()
 	acquireSlot(t)
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultServerURL))
@@ -50,7 +53,7 @@ func CreateAtVersion(t testing.TB, version int64) string {
 		Database:                  strings.TrimPrefix(serverURL.Path, "/"),
 		Options:                   serverURL.RawQuery,
 		ForceTerminateConnections: true,
-	}, migrator{version}).URL()
+	}, migrator).URL()
 }
 
 // Open creates a database and returns a pool that closes with the test.
@@ -62,20 +65,13 @@ func Open(t testing.TB, clock clockwork.Clock) *gorm.DB {
 	return db
 }
 
-type migrator struct {
-	version int64
+type gooseMigrator struct{}
+
+func (gooseMigrator) Hash() (string, error) {
+	return common.HashDirs(migrations.Files, "*.sql", ".")
 }
 
-func (m migrator) Hash() (string, error) {
-	filesHash, err := common.HashDirs(migrations.Files, "*.sql", ".")
-	return fmt.Sprintf("%s-%d", filesHash, m.version), err
-}
-
-func (m migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
-	provider, err := database.NewMigrator(pool)
-	if err != nil || m.version == 0 {
-		return err
-	}
-	_, err = provider.UpTo(ctx, m.version)
+func (gooseMigrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
+	_, err := database.Migrate(ctx, pool)
 	return err
 }

@@ -35,6 +35,19 @@ func LoadPoints(db *gorm.DB, deliveryID uuid.UUID) ([]apitypes.Point, error) {
 	return points, nil
 }
 
+// LoadPointsByDelivery returns the points of deliveries by delivery ID, each list in route order.
+func LoadPointsByDelivery(db *gorm.DB, deliveryIDs []uuid.UUID) (map[uuid.UUID][]apitypes.Point, error) {
+	var points []apitypes.Point
+	if err := db.Order("sort_index").Find(&points, "delivery_id = ANY(?)", database.ToArray(deliveryIDs)).Error; err != nil {
+		return nil, fmt.Errorf("load points of %d deliveries: %w", len(deliveryIDs), err)
+	}
+	pointsByDelivery := map[uuid.UUID][]apitypes.Point{}
+	for _, point := range points {
+		pointsByDelivery[point.DeliveryID] = append(pointsByDelivery[point.DeliveryID], point)
+	}
+	return pointsByDelivery, nil
+}
+
 // editItinerary calls edit, puts the points in route order, and stores those that changed.
 func (c *Change) editItinerary(edit func(*itinerary) error) error {
 	if err := c.Delivery.requireOpen(); err != nil {

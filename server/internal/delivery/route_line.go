@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/database"
 	"kilopost/server/internal/geo"
 )
 
@@ -18,17 +19,29 @@ ON CONFLICT (delivery_id) DO UPDATE SET line = excluded.line`
 
 // LoadRouteLine returns the planned route of a delivery, which is empty when it has none.
 func LoadRouteLine(db *gorm.DB, deliveryID uuid.UUID) (orb.LineString, error) {
-	var row struct{ Line []byte }
-	if err := db.Table("delivery_routes").Find(&row, "delivery_id = ?", deliveryID).Error; err != nil {
-		return nil, fmt.Errorf("load route line of delivery %s: %w", deliveryID, err)
+	lines, err := LoadRouteLines(db, []uuid.UUID{deliveryID})
+	return lines[deliveryID], err
+}
+
+// LoadRouteLines returns the planned routes of deliveries by delivery ID.
+func LoadRouteLines(db *gorm.DB, deliveryIDs []uuid.UUID) (map[uuid.UUID]orb.LineString, error) {
+	var rows []struct {
+		DeliveryID uuid.UUID
+		Line       []byte
 	}
-	line := orb.LineString{}
-	if row.Line != nil {
+	err := db.Table("delivery_routes").Find(&rows, "delivery_id = ANY(?)", database.ToArray(deliveryIDs)).Error
+	if err != nil {
+		return nil, fmt.Errorf("load route lines of %d deliveries: %w", len(deliveryIDs), err)
+	}
+	lines := make(map[uuid.UUID]orb.LineString, len(rows))
+	for _, row := range rows {
+		var line orb.LineString
 		if err := wkb.Scanner(&line).Scan(row.Line); err != nil {
-			return nil, fmt.Errorf("decode route line of delivery %s: %w", deliveryID, err)
+			return nil, fmt.Errorf("decode route line of delivery %s: %w", row.DeliveryID, err)
 		}
+		lines[row.DeliveryID] = line
 	}
-	return line, nil
+	return lines, nil
 }
 
 func (c *Change) replaceRouteLine(itinerary *itinerary, coordinates apitypes.RouteLine) error {

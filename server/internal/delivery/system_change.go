@@ -6,7 +6,6 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -37,9 +36,13 @@ func (s *Service) ApplySystemChanges(
 	return nil
 }
 
-// ToIDArray binds the delivery IDs of changes as one array parameter.
-func ToIDArray(changes []*Change) *pgtype.FlatArray[uuid.UUID] {
-	return database.ToColumn(changes, func(change *Change) uuid.UUID { return change.Delivery.ID })
+// ListDeliveryIDs returns the delivery ID of each change.
+func ListDeliveryIDs(changes []*Change) []uuid.UUID {
+	deliveryIDs := make([]uuid.UUID, len(changes))
+	for index, change := range changes {
+		deliveryIDs[index] = change.Delivery.ID
+	}
+	return deliveryIDs
 }
 
 func (s *Service) beginSystemChanges(tx *gorm.DB, deliveryIDs []uuid.UUID) ([]*Change, error) {

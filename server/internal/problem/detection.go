@@ -98,7 +98,7 @@ func newQueryParams(now time.Time) map[string]any {
 // reconcileProblems takes at least one change. All share a transaction and a time.
 func reconcileProblems(changes ...*delivery.Change) error {
 	params := newQueryParams(changes[0].Now)
-	params["deliveries"] = delivery.ToIDArray(changes)
+	params["deliveries"] = database.ToArray(delivery.ListDeliveryIDs(changes))
 	var changed []problem
 	if err := changes[0].Tx.Raw(reconcileSQL, params).Scan(&changed).Error; err != nil {
 		return fmt.Errorf("reconcile problems of %d deliveries: %w", len(changes), err)
@@ -121,7 +121,7 @@ func reconcileProblems(changes ...*delivery.Change) error {
 }
 
 func countOpenProblems(changes ...*delivery.Change) error {
-	if err := changes[0].Tx.Exec(countOpenProblemsSQL, delivery.ToIDArray(changes)).Error; err != nil {
+	if err := changes[0].Tx.Exec(countOpenProblemsSQL, database.ToArray(delivery.ListDeliveryIDs(changes))).Error; err != nil {
 		return fmt.Errorf("count open problems of %d deliveries: %w", len(changes), err)
 	}
 	return nil

@@ -8,7 +8,7 @@ import (
 	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 
-	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/database"
 	"kilopost/server/internal/delivery"
 	"kilopost/server/internal/geo"
 	"kilopost/server/internal/routepoint"
@@ -61,15 +61,10 @@ func (s *Service) AddPointsAhead(ctx context.Context) error {
 }
 
 func addCandidates(changes []*delivery.Change, candidates map[uuid.UUID][]routepoint.Point) error {
-	tx := changes[0].Tx
-	deliveryIDs := delivery.ToIDArray(changes)
-	var points []apitypes.Point
-	if err := tx.Find(&points, "delivery_id = ANY(?) AND generated", deliveryIDs).Error; err != nil {
-		return fmt.Errorf("load generated points of %d deliveries: %w", len(changes), err)
-	}
-	pointsByDelivery := map[uuid.UUID][]apitypes.Point{}
-	for _, point := range points {
-		pointsByDelivery[point.DeliveryID] = append(pointsByDelivery[point.DeliveryID], point)
+	tx, deliveryIDs := changes[0].Tx, delivery.ListDeliveryIDs(changes)
+	pointsByDelivery, err := delivery.LoadPointsByDelivery(tx.Where("generated = true"), deliveryIDs)
+	if err != nil {
+		return err
 	}
 	for _, change := range changes {
 		missing := delivery.SelectMissingPoints(candidates[change.Delivery.ID], pointsByDelivery[change.Delivery.ID])
@@ -77,7 +72,7 @@ func addCandidates(changes []*delivery.Change, candidates map[uuid.UUID][]routep
 			return err
 		}
 	}
-	err := tx.Model(&delivery.Delivery{}).Where("id = ANY(?)", deliveryIDs).
+	err = tx.Model(&delivery.Delivery{}).Where("id = ANY(?)", database.ToArray(deliveryIDs)).
 		Update("next_lookahead_cm", gorm.Expr("distance_cm + ?", lookaheadIntervalCm)).Error
 	if err != nil {
 		return fmt.Errorf("schedule next lookahead of %d deliveries: %w", len(changes), err)

@@ -2,9 +2,11 @@ package arrival
 
 import (
 	"context"
+	"errors"
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
@@ -22,6 +24,13 @@ type Service struct {
 	clock clockwork.Clock
 }
 
+// estimate adds the stops from which an ArrivalEstimate was made.
+type estimate struct {
+	apitypes.ArrivalEstimate
+
+	stops []apitypes.Point
+}
+
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock clockwork.Clock) *Service {
 	return &Service{db: db, clock: clock}
@@ -29,19 +38,39 @@ func NewService(db *gorm.DB, clock clockwork.Clock) *Service {
 
 // EstimateArrivals returns the arrival at each remaining stop of row, or the reason why there is none.
 func (s *Service) EstimateArrivals(ctx context.Context, row *delivery.Delivery) (apitypes.ArrivalEstimate, error) {
-	now := database.GetCurrentTime(s.clock)
-	estimate := apitypes.ArrivalEstimate{
-		State: determineState(row, now), EstimatedAt: now, Arrivals: []apitypes.PointArrival{},
+	estimates, err := estimateDeliveries(s.db.WithContext(ctx), []*delivery.Delivery{row}, database.GetCurrentTime(s.clock))
+	return estimates[row.ID].ArrivalEstimate, err
+}
+
+// estimateDeliveries runs the same three queries for any number of rows.
+func estimateDeliveries(db *gorm.DB, rows []*delivery.Delivery, now time.Time) (map[uuid.UUID]estimate, error) {
+	deliveryIDs := make([]uuid.UUID, len(rows))
+	for index, row := range rows {
+		deliveryIDs[index] = row.ID
 	}
-	if estimate.State != apitypes.ArrivalEstimateStateAvailable {
-		return estimate, nil
+	lines, linesErr := delivery.LoadRouteLines(db, deliveryIDs)
+	points, pointsErr := delivery.LoadPointsByDelivery(db, deliveryIDs)
+	speedsKmh, speedsErr := loadRecentSpeedsKmh(db, rows)
+	if err := errors.Join(linesErr, pointsErr, speedsErr); err != nil {
+		return nil, err
 	}
-	trip, err := loadTrip(s.db.WithContext(ctx), row, now)
-	if err != nil {
-		return estimate, err
+
+	estimates := make(map[uuid.UUID]estimate, len(rows))
+	for _, row := range rows {
+		stops := slices.DeleteFunc(points[row.ID], func(point apitypes.Point) bool { return point.Generated })
+		result := apitypes.ArrivalEstimate{State: determineState(row, now), EstimatedAt: now, Arrivals: []apitypes.PointArrival{}}
+		if result.State == apitypes.ArrivalEstimateStateAvailable {
+			result.Arrivals = trip{
+				position:       *row.LastPosition(),
+				route:          geo.NewRoute(lines[row.ID]),
+				stops:          stops,
+				departsAt:      determineDeparture(row, now),
+				recentSpeedKmh: speedsKmh[row.ID],
+			}.estimateArrivals()
+		}
+		estimates[row.ID] = estimate{ArrivalEstimate: result, stops: stops}
 	}
-	estimate.Arrivals = trip.estimateArrivals()
-	return estimate, nil
+	return estimates, nil
 }
 
 func determineState(row *delivery.Delivery, now time.Time) apitypes.ArrivalEstimateState {
@@ -58,29 +87,6 @@ func determineState(row *delivery.Delivery, now time.Time) apitypes.ArrivalEstim
 	default:
 		return apitypes.ArrivalEstimateStateAvailable
 	}
-}
-
-func loadTrip(db *gorm.DB, row *delivery.Delivery, now time.Time) (trip, error) {
-	position := *row.LastPosition()
-	line, err := delivery.LoadRouteLine(db, row.ID)
-	if err != nil {
-		return trip{}, err
-	}
-	points, err := delivery.LoadPoints(db, row.ID)
-	if err != nil {
-		return trip{}, err
-	}
-	recentSpeedKmh, err := loadRecentSpeedKmh(db, row.ID, position.At)
-	if err != nil {
-		return trip{}, err
-	}
-	return trip{
-		position:       position,
-		route:          geo.NewRoute(line),
-		stops:          slices.DeleteFunc(points, func(point apitypes.Point) bool { return point.Generated }),
-		departsAt:      determineDeparture(row, now),
-		recentSpeedKmh: recentSpeedKmh,
-	}, nil
 }
 
 func determineDeparture(row *delivery.Delivery, now time.Time) time.Time {

@@ -6,6 +6,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"kilopost/server/internal/database"
+	"kilopost/server/internal/delivery"
 )
 
 const (
@@ -20,23 +23,39 @@ const (
 )
 
 // A segment counts as movement if it spans at most 5 minutes, at 5 to 200 km/h.
-const movementQuery = `
-	SELECT coalesce(sum(km), 0) AS distance_km, coalesce(sum(hours), 0) AS hours
-	FROM (
-		SELECT segment_cm / 1e5::float8 AS km, date_part('epoch', at - lag(at) OVER (ORDER BY at)) / 3600 AS hours
-		FROM position_fixes
-		WHERE delivery_id = ? AND at >= ?
-	) AS segments
-	WHERE hours <= 5 / 60.0 AND km BETWEEN 5 * hours AND 200 * hours`
+const movementsQuery = `
+	SELECT truck.id AS delivery_id, movement.*
+	FROM unnest(?::uuid[], ?::timestamptz[]) AS truck (id, last_position_at), LATERAL (
+		SELECT coalesce(sum(km), 0) AS distance_km, coalesce(sum(hours), 0) AS hours
+		FROM (
+			SELECT segment_cm / 1e5::float8 AS km, date_part('epoch', at - lag(at) OVER (ORDER BY at)) / 3600 AS hours
+			FROM position_fixes
+			WHERE delivery_id = truck.id AND at >= truck.last_position_at - make_interval(secs => ?)
+		) AS segments
+		WHERE hours <= 5 / 60.0 AND km BETWEEN 5 * hours AND 200 * hours
+	) AS movement`
 
-// loadRecentSpeedKmh returns the average moving speed in the speedWindow before lastPositionAt.
-func loadRecentSpeedKmh(db *gorm.DB, deliveryID uuid.UUID, lastPositionAt time.Time) (float64, error) {
-	var movement struct{ DistanceKm, Hours float64 }
-	if err := db.Raw(movementQuery, deliveryID, lastPositionAt.Add(-speedWindow)).Scan(&movement).Error; err != nil {
-		return 0, fmt.Errorf("load recent movement of delivery %s: %w", deliveryID, err)
+type movement struct {
+	DeliveryID        uuid.UUID
+	DistanceKm, Hours float64
+}
+
+// loadRecentSpeedsKmh returns the average moving speed of each row in the speedWindow before its last position.
+func loadRecentSpeedsKmh(db *gorm.DB, rows []*delivery.Delivery) (map[uuid.UUID]float64, error) {
+	var movements []movement
+	err := db.Raw(movementsQuery,
+		database.ToColumn(rows, func(row *delivery.Delivery) uuid.UUID { return row.ID }),
+		database.ToColumn(rows, func(row *delivery.Delivery) *time.Time { return row.LastPositionAt }),
+		speedWindow.Seconds()).Scan(&movements).Error
+	if err != nil {
+		return nil, fmt.Errorf("load recent movement of %d deliveries: %w", len(rows), err)
 	}
 	weightHours := typicalSpeedWeight.Hours()
-	return (movement.DistanceKm + typicalSpeedKmh*weightHours) / (movement.Hours + weightHours), nil
+	speedsKmh := make(map[uuid.UUID]float64, len(rows))
+	for _, moved := range movements {
+		speedsKmh[moved.DeliveryID] = (moved.DistanceKm + typicalSpeedKmh*weightHours) / (moved.Hours + weightHours)
+	}
+	return speedsKmh, nil
 }
 
 // calculateDrivingTime limits a low recentSpeedKmh to slowdownDuration: city traffic does not predict the next

@@ -5,24 +5,24 @@ import { selectArrivalState } from "@/lib/trip/arrival-selectors";
 import { selectTripProgress, type TripProgress } from "@/lib/trip/trip-progress";
 import { selectTripWeather, type TripWeather } from "@/lib/weather/weather-selectors";
 
-import { useAppState } from "./use-app-state";
+import { useForegroundState } from "./use-app-state";
 
 export function useTripProgress(): TripProgress {
-  return useAppState(selectTripProgress);
+  return useForegroundState(selectTripProgress);
 }
 
 export function useArrivalState(): ArrivalEstimateState | null {
-  return useAppState(selectArrivalState);
+  return useForegroundState(selectArrivalState);
 }
 
 export function useWeather(): TripWeather {
-  return useAppState(selectTripWeather);
+  return useForegroundState(selectTripWeather);
 }
 
 export function useIsBreakSuggested(): boolean {
-  return useAppState(selectIsBreakSuggested);
+  return useForegroundState(selectIsBreakSuggested);
 }
 
 export function useTrackingHealth(): TrackingHealth {
-  return useAppState(selectTrackingHealth);
+  return useForegroundState(selectTrackingHealth);
 }

@@ -3,6 +3,8 @@ import { HOUR_MS, MINUTE_MS } from "./time";
 export const GEOFENCE_REARM_FACTOR = 2;
 /** Across a longer gap, the straight line between two fixes says nothing about the road taken. */
 export const GEOFENCE_MAX_SEGMENT_MS = 2 * MINUTE_MS;
+/** The speed above which the server returns a stopped delivery to IN_TRANSIT. */
+export const MAX_RESTING_SPEED_KMH = 40;
 
 export const WEATHER_INTERVAL_MS = 30 * MINUTE_MS;
 export const WEATHER_INTERVAL_KM = 50;

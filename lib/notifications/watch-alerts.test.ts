@@ -62,6 +62,15 @@ it("silences a border alert, but not a task alert, during a rest", async () => {
   expect(phone.notificationTitles).toEqual(["Depot"]);
 });
 
+it("announces a border when the truck drives on offline without ending its rest", async () => {
+  const { phone } = await startFakeTrip({ points: [{ ...BORDER, ...buildPosition(36_000) }] });
+  await phone.services.delivery.changeStatus({ to: "STOPPED", stopReason: "rest" });
+
+  await phone.driveTo(7_000);
+
+  expect(phone.device.notifications.shown).toMatchObject([{ channel: "border" }]);
+});
+
 it("speaks an alert in the selected language while the app is open", async () => {
   const { phone } = await startFakeTrip({ points: [BORDER] });
   await phone.services.settings.updateSettings({ language: "de" });

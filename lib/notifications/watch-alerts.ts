@@ -2,6 +2,7 @@ import type { AlertType } from "@/common/api";
 import { joinDetails } from "@/common/format/join-details";
 import { selectLocale } from "@/common/i18n/languages";
 import { describeAlert } from "@/common/presentation/describe-alert";
+import { MAX_RESTING_SPEED_KMH } from "@/constants/alerts";
 import { type DriverAlert, selectAlerts } from "@/lib/alerts/alert-selectors";
 import { selectDelivery } from "@/lib/delivery/delivery-selectors";
 import type { Unsubscribe } from "@/lib/device/unsubscribe";
@@ -22,9 +23,14 @@ export function watchAlerts(runtime: Runtime): Unsubscribe {
 }
 
 function isSilenced(state: AppState, type: AlertType): boolean {
+  return !state.settings.alertToggles[type] || (isResting(state) && TYPES_SILENT_DURING_REST.includes(type));
+}
+
+/** The server ends a rest when the truck drives on, but an offline phone does not learn of that. */
+function isResting(state: AppState): boolean {
   const delivery = selectDelivery(state);
-  const isResting = delivery?.status === "STOPPED" && delivery.stopReason === "rest";
-  return !state.settings.alertToggles[type] || (isResting && TYPES_SILENT_DURING_REST.includes(type));
+  const isDriving = (state.recording.lastFix?.speedKmh ?? 0) > MAX_RESTING_SPEED_KMH;
+  return delivery?.status === "STOPPED" && delivery.stopReason === "rest" && !isDriving;
 }
 
 function announceAlert(runtime: Runtime, alert: DriverAlert): void {

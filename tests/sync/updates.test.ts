@@ -140,3 +140,15 @@ it("misses no event after the server's log is restored to an earlier state", asy
 
   expect(phone.delivery?.status).toBe("DELAYED");
 });
+
+it("fetches a changed route line after the server is restored to an earlier route version", async () => {
+  const { phone, desk } = await startTrip({ routeLine: buildRouteLine(0, 10_000) });
+  await updateDelivery({ ...desk.request, body: { routeLine: buildRouteLine(0, 15_000) } });
+  await phone.parkFor(MINUTE_MS);
+  await getTestServer().runSql("UPDATE deliveries SET route_version = 0 WHERE id = $1", [desk.delivery.id]);
+
+  await updateDelivery({ ...desk.request, body: { routeLine: buildRouteLine(0, 5_000, 20_000) } });
+  await phone.parkFor(MINUTE_MS);
+
+  expect(phone.delivery?.routeLine).toHaveLength(3);
+});

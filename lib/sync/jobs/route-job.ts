@@ -9,13 +9,15 @@ import { getBackoffDelayMs, type SyncJob } from "@/lib/sync/sync-job";
 export function createRouteJob({ store }: Runtime): SyncJob {
   return {
     hasWork: (state) =>
-      selectHasActiveDelivery(state) && state.route.version < (state.snapshot?.routeVersion ?? 0),
+      selectHasActiveDelivery(state) && state.route.version !== state.snapshot?.routeVersion,
     getDelayMs: (_state, failureCount) => getBackoffDelayMs(failureCount),
     async run({ client }) {
-      const deliveryId = store.getState().snapshot?.id;
-      if (!deliveryId) return;
-      const { data } = await getDelivery({ client, path: { id: deliveryId }, timeout: SNAPSHOT_TIMEOUT_MS });
-      await store.applyChange(restrictToDelivery(deliveryId, () => ({ route: extractRoute(data) })));
+      const { snapshot } = store.getState();
+      if (!snapshot) return;
+      const { data } = await getDelivery({ client, path: { id: snapshot.id }, timeout: SNAPSHOT_TIMEOUT_MS });
+      // The response can have another version than the snapshot, which would keep this job due.
+      const route = { ...extractRoute(data), version: snapshot.routeVersion };
+      await store.applyChange(restrictToDelivery(snapshot.id, () => ({ route })));
     },
   };
 }

@@ -15,6 +15,8 @@ export const MAX_UNCORRECTED_CLOCK_OFFSET_MS = 2 * MINUTE_MS;
 export const FIX_BATCH_SIZE = 50;
 export const MAX_QUEUED_FIXES = 5_000;
 
+/** Limits the native calls of location tasks, which run every 5 s, and every second in the foreground on iOS. */
+export const DEVICE_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 export const WATCHDOG_DELAY_MS = 15 * MINUTE_MS;
 export const BREAK_PROMPT_DELAY_MS = 30 * MINUTE_MS;
 export const STATIONARY_RADIUS_M = 200;

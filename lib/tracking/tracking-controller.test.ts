@@ -1,5 +1,9 @@
+import { FOREGROUND_CYCLE_INTERVAL_MS } from "@/constants/sync";
 import { MINUTE_MS } from "@/constants/time";
 import { joinFakeDelivery, startFakeTrip } from "@/tests/fixtures/fake-api-trip";
+import { silenceWarnings } from "@/tests/fixtures/silence-warnings";
+
+silenceWarnings();
 
 it("requests no location before Start", async () => {
   const { phone } = await joinFakeDelivery();
@@ -45,6 +49,49 @@ it("keeps the watchdog notification 15 minutes ahead of the last location", asyn
   expect([...phone.device.notifications.scheduled.values()]).toMatchObject([
     { title: "Tracking has stopped", dueAtMs: phone.device.clock.getNowMs() + 15 * MINUTE_MS },
   ]);
+});
+
+it("repeats a start of location updates that the system refused", async () => {
+  const { phone } = await joinFakeDelivery();
+  jest.spyOn(phone.device.location, "startUpdates").mockRejectedValueOnce(new Error("start refused"));
+  await phone.services.delivery.startDelivery();
+  await phone.flushPromises();
+
+  phone.device.clock.advanceTime(FOREGROUND_CYCLE_INTERVAL_MS);
+  await phone.flushPromises();
+
+  expect(phone.device.location.isRunning).toBe(true);
+});
+
+it("does not restart location updates while location services are off", async () => {
+  const { phone } = await startFakeTrip();
+  phone.device.appState.setForeground(false);
+  phone.device.permissions.setGrants({ locationServices: false });
+  const startUpdates = jest.spyOn(phone.device.location, "startUpdates");
+
+  phone.device.appState.setForeground(true);
+  await phone.flushPromises();
+
+  expect(startUpdates).not.toHaveBeenCalled();
+});
+
+it("schedules the watchdog notification every 30 s", async () => {
+  const { phone } = await startFakeTrip();
+  const scheduleNotification = jest.spyOn(phone.device.notifications, "scheduleNotification");
+
+  await phone.parkFor(2 * MINUTE_MS);
+
+  expect(scheduleNotification).toHaveBeenCalledTimes(5);
+});
+
+it("removes a displayed watchdog notification when locations arrive again", async () => {
+  const { phone } = await startFakeTrip();
+  phone.device.clock.advanceTime(20 * MINUTE_MS);
+  const cancelNotification = jest.spyOn(phone.device.notifications, "cancelNotification");
+
+  await phone.parkFor(0);
+
+  expect(cancelNotification).toHaveBeenCalledWith("trackingStopped");
 });
 
 it("stops location updates and the watchdog at UNLOADED", async () => {

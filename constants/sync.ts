@@ -13,10 +13,12 @@ export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** A delivery with a 20,000-vertex route takes longer than a usual request on a slow link. */
 export const SNAPSHOT_TIMEOUT_MS = 45 * SECOND_MS;
 export const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+export const UPLOAD_STALL_TIMEOUT_MS = 30 * SECOND_MS;
 /** Android ends a background task after 15 s. */
 export const TASK_BUDGET_MS = 12 * SECOND_MS;
 export const FOREGROUND_CYCLE_INTERVAL_MS = 5 * SECOND_MS;
-export const UNSENT_REMINDER_DELAY_MS = 30 * MINUTE_MS;
+/** Shorter than the 15 min after which an unsent UNLOADED is reported as a lost signal. */
+export const UNSENT_REMINDER_DELAY_MS = 5 * MINUTE_MS;
 
 export const MAX_STORED_MESSAGES = 100;
 export const MAX_STORED_ALERTS = 200;

@@ -1,9 +1,11 @@
 import * as api from "@/common/api";
+import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
 import { selectHasActiveDelivery } from "@/lib/delivery/delivery-selectors";
 import { clearDeliveryState } from "@/lib/delivery/delivery-state";
 import { createLocalError } from "@/lib/runtime/local-error";
 import { logFailure } from "@/lib/runtime/log-failure";
 import type { Runtime } from "@/lib/runtime/runtime";
+import { waitWithinBudget } from "@/lib/runtime/time-budget";
 import { selectAppLanguage } from "@/lib/settings/localization";
 import type { AppState, PersistedState } from "@/lib/state/app-state";
 import type { SyncScheduler } from "@/lib/sync/sync-scheduler";
@@ -79,9 +81,9 @@ async function startSession(
   void scheduler.cancelBackoff();
 }
 
-async function signOut({ store, session }: Runtime, scheduler: SyncScheduler): Promise<void> {
+async function signOut({ device, store, session }: Runtime, scheduler: SyncScheduler): Promise<void> {
   requireNoActiveDelivery(store.getState());
-  await scheduler.forceJobs(["outbox", "fixes"]);
+  await waitWithinBudget(device.clock, scheduler.forceJobs(["outbox", "fixes"]), REQUEST_TIMEOUT_MS);
   const tokens = await session.tokenCache.getTokens();
   await store.commitChange((state) => replaceUser(state, null));
   await session.tokenCache.setTokens(null).catch(logFailure("delete tokens"));

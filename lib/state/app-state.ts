@@ -57,6 +57,8 @@ export interface PersistedState extends DeliveryState {
   /** The commands of every account and delivery, oldest first. */
   outbox: Command[];
   rejections: Rejection[];
+  /** Consecutive photo uploads that were aborted for lack of progress. */
+  stalledUploadCount: number;
 }
 
 export interface AppState extends PersistedState {
@@ -64,6 +66,7 @@ export interface AppState extends PersistedState {
   /** Server-corrected; advances only in the foreground. */
   nowMs: number;
   deviceLocales: string[];
+  deviceTimeZone: string;
   isForeground: boolean;
   isOnline: boolean;
   isUnplugged: boolean;
@@ -109,9 +112,11 @@ export const INITIAL_STATE: AppState = {
   clockOffsetMs: 0,
   outbox: [],
   rejections: [],
+  stalledUploadCount: 0,
   loadState: "loading",
   nowMs: 0,
   deviceLocales: [],
+  deviceTimeZone: "UTC",
   isForeground: false,
   isOnline: true,
   isUnplugged: false,

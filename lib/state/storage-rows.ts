@@ -42,7 +42,10 @@ export const STORAGE_ROWS: StorageRow[] = [
   },
   { key: "recording", fields: ["recording"] },
   { key: "arrival", fields: ["arrivalEstimate"] },
-  { key: "sync", fields: ["syncAttempts", "lastFixSentAtMs", "weather", "weatherCheckedAtKm"] },
+  {
+    key: "sync",
+    fields: ["syncAttempts", "lastFixSentAtMs", "weather", "weatherCheckedAtKm", "stalledUploadCount"],
+  },
   // Last, so that another account never finds the previous one's delivery.
   { key: "account", fields: ["user", "isSessionExpired", "clockOffsetMs"] },
 ];

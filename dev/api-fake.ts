@@ -11,7 +11,7 @@ interface FakeResponse {
 }
 
 /**
- * Answers the account and join routes from memory; pass `transport` to `createFakeDevice`. Any other route is 503,
+ * Answers the health, account and join routes from memory; pass `transport` to `createFakeDevice`. Any other route is 503,
  * so what the app sends there stays queued.
  */
 export class FakeApi {
@@ -47,6 +47,7 @@ export class FakeApi {
   private routeRequest(request: InternalAxiosRequestConfig): FakeResponse {
     const { pathname } = new URL(String(request.url));
     const body = typeof request.data === "string" ? JSON.parse(request.data) : {};
+    if (pathname === "/healthz") return { status: 200, data: {} };
     if (pathname === "/auth/register") return this.registerDriver(body);
     if (pathname === "/auth/login") return this.logIn(body);
 

@@ -83,5 +83,12 @@ function applyPointCommand(point: Point, command: PointCommand): Point {
   }
   if (command.kind === "pointDeparture")
     return point.arrivedAt ? { ...point, departedAt: occurredAt } : point;
-  return { ...point, state: command.state, doneAt: command.state === "done" ? occurredAt : null };
+  switch (command.state) {
+    case "pending":
+      return { ...point, state: "pending", arrivedAt: null, departedAt: null, doneAt: null };
+    case "arrived":
+      return { ...point, state: "arrived", arrivedAt: point.arrivedAt ?? occurredAt, doneAt: null };
+    case "done":
+      return { ...point, state: "done", doneAt: point.doneAt ?? occurredAt };
+  }
 }

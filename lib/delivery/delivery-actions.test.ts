@@ -135,6 +135,16 @@ describe("setPointDone", () => {
     expect(phone.delivery?.points).toMatchObject([{ state: "arrived", doneAt: null }]);
   });
 
+  it("sets a task to arrived on undo when the truck reached it while it was done", async () => {
+    const { phone } = await startFakeTrip({ points: [task] });
+    await phone.services.delivery.setPointDone(task.id, true);
+    await phone.parkFor(MINUTE_MS);
+
+    await phone.services.delivery.setPointDone(task.id, false);
+
+    expect(phone.delivery?.points).toMatchObject([{ state: "arrived", arrivedAt: expect.any(String) }]);
+  });
+
   it("keeps a task done when the truck enters its radius", async () => {
     const { phone } = await startFakeTrip({ points: [task] });
 

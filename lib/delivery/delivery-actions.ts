@@ -68,7 +68,9 @@ export function createDeliveryActions(
     changeStatus: (request) => changeStatus(runtime, submitCommand, request),
     async setPointDone(pointId, isDone) {
       const point = requireActiveDelivery(store.getState()).points.find(({ id }) => id === pointId);
-      const openState = point?.arrivedAt ? "arrived" : "pending";
+      // A geofence entry leaves a done point unchanged, so `arrivedAt` can be missing.
+      const hasArrived = Boolean(point?.arrivedAt) || store.getState().enteredPointIds.includes(pointId);
+      const openState = hasArrived ? "arrived" : "pending";
       await submitCommand({ kind: "pointState", pointId, state: isDone ? "done" : openState });
     },
     closeDelivery: () =>
@@ -88,7 +90,7 @@ async function joinDelivery(runtime: Runtime, scheduler: SyncScheduler, code: st
     const { client } = session.getConnection();
     const body = { code: normalizeDeliveryCode(code) };
     const { data } = await api.joinDelivery({ client, body, timeout: SNAPSHOT_TIMEOUT_MS });
-    await store.commitChange(openDelivery(data, runtime.getNowMs()));
+    await store.commitChange(openDelivery(data, runtime.clock.getNowMs()));
   } catch (error) {
     if (hasErrorCode(error, "active_delivery_exists")) void scheduler.forceJobs(["resume"]);
     throw error;
@@ -109,7 +111,7 @@ async function changeStatus(
   const isStop = to === "STOPPED";
   const stopUntil =
     isStop && stopDurationMinutes
-      ? new Date(runtime.getNowMs() + stopDurationMinutes * MINUTE_MS).toISOString()
+      ? new Date(runtime.clock.getNowMs() + stopDurationMinutes * MINUTE_MS).toISOString()
       : null;
   await submitCommand(
     { kind: "status", to, note: note?.trim() || null, stopReason: (isStop && stopReason) || null, stopUntil },

@@ -12,7 +12,7 @@ export function createCommand(runtime: Runtime, payload: CommandPayload, occurre
     clientId: runtime.device.generateId(),
     accountId: user.id,
     deliveryId: snapshot.id,
-    occurredAt: occurredAt ?? new Date(runtime.getNowMs()).toISOString(),
+    occurredAt: occurredAt ?? new Date(runtime.clock.getNowMs()).toISOString(),
     photo: null,
     isAcknowledged: false,
   };

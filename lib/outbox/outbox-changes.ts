@@ -7,9 +7,12 @@ import type { Command, Rejection } from "./command";
 /** The commands that the driver issued. The refusal of an automatic one is nothing that they can act on. */
 const REJECTION_SUBJECTS = ["checklist", "status", "pointState", "message", "leave"] as const;
 
-export function replaceCommand(command: Command): StateChange {
+export function updateCommand(
+  clientId: string,
+  changes: Partial<Pick<Command, "photo" | "isAcknowledged">>,
+): StateChange {
   return ({ outbox }) => ({
-    outbox: outbox.map((queued) => (queued.clientId === command.clientId ? command : queued)),
+    outbox: outbox.map((command) => (command.clientId === clientId ? { ...command, ...changes } : command)),
   });
 }
 
@@ -22,7 +25,7 @@ export function acknowledgeCommand(command: Command): StateChange {
   return (state) => {
     const isDisplayed = command.deliveryId === state.snapshot?.id && command.accountId === state.user?.id;
     const change = isDisplayed
-      ? replaceCommand({ ...command, isAcknowledged: true })
+      ? updateCommand(command.clientId, { isAcknowledged: true })
       : removeCommands([command]);
     return change(state);
   };
@@ -44,7 +47,7 @@ export function rejectPhoto(command: Command, errorCode: ErrorCode): StateChange
   const { clientId } = command.photo;
   const rejection: Rejection = { ...describeCommand(command), clientId, subject: "photo", errorCode };
   return (state) => ({
-    ...replaceCommand({ ...command, photo: null })(state),
+    ...updateCommand(command.clientId, { photo: null })(state),
     rejections: appendRejection(state.rejections, rejection),
   });
 }

@@ -52,3 +52,27 @@ it.each([
 
   expect(phone.state.joinCode).toBe(expected);
 });
+
+it("keeps a background location task open while an earlier request is in flight", async () => {
+  const { phone } = await startFakeTrip();
+  phone.device.network.setInterceptor(() => new Promise(jest.fn()));
+  void phone.services.sync.sendNow();
+  await phone.flushPromises();
+  phone.device.appState.setForeground(false);
+  const onTaskEnd = jest.fn();
+
+  void phone.parkFor(0).then(onTaskEnd);
+  await phone.flushPromises();
+
+  expect(onTaskEnd).not.toHaveBeenCalled();
+});
+
+it("reads the permissions every 30 s in the background", async () => {
+  const { phone } = await startFakeTrip();
+  phone.device.appState.setForeground(false);
+  const getGrants = jest.spyOn(phone.device.permissions, "getGrants");
+
+  await phone.parkFor(2 * MINUTE_MS);
+
+  expect(getGrants).toHaveBeenCalledTimes(5);
+});

@@ -1,7 +1,6 @@
-import { shallow } from "zustand/vanilla/shallow";
-
 import { parseJoinLink } from "@/common/delivery/delivery-code";
 import { FOREGROUND_CYCLE_INTERVAL_MS, TASK_BUDGET_MS } from "@/constants/sync";
+import { DEVICE_CHECK_INTERVAL_MS } from "@/constants/tracking";
 import type { DeviceLocation, LocationHandler } from "@/lib/device/location";
 import type { Unsubscribe } from "@/lib/device/unsubscribe";
 import { watchAlerts } from "@/lib/notifications/watch-alerts";
@@ -14,6 +13,7 @@ import {
   watchUnsentData,
 } from "@/lib/notifications/watch-trip-notices";
 import { deleteOrphanedPhotos, watchOutboxPhotos } from "@/lib/outbox/photo-cleanup";
+import { refreshRegionalSettings } from "@/lib/settings/regional-settings";
 import { watchLanguage } from "@/lib/settings/watch-language";
 import type { PushChannel } from "@/lib/sync/push-channel";
 import type { SyncScheduler } from "@/lib/sync/sync-scheduler";
@@ -23,6 +23,7 @@ import { createTrackingController, type TrackingController } from "@/lib/trackin
 
 import { logFailure } from "./log-failure";
 import type { Runtime } from "./runtime";
+import { throttleOperation } from "./throttle";
 import { waitWithinBudget } from "./time-budget";
 
 const STATE_WATCHERS = [
@@ -41,6 +42,7 @@ const STATE_WATCHERS = [
 export class AppLifecycle {
   private readonly tracking: TrackingController;
   private readonly recordLocations: LocationHandler;
+  private readonly refreshDeviceStatusIfDue: () => Promise<void>;
   private subscriptions: Unsubscribe[] = [];
   private loading: Promise<void> | undefined;
 
@@ -51,6 +53,9 @@ export class AppLifecycle {
   ) {
     this.tracking = createTrackingController(runtime);
     this.recordLocations = createLocationRecorder(runtime);
+    this.refreshDeviceStatusIfDue = throttleOperation(runtime.device.clock, DEVICE_CHECK_INTERVAL_MS, () =>
+      refreshDeviceStatus(runtime),
+    );
   }
 
   /** Loads the stored state once. Unreadable storage is not treated as empty: the next call tries again. */
@@ -78,8 +83,11 @@ export class AppLifecycle {
     await this.loadApp();
     if (this.runtime.store.getState().loadState !== "loaded") return;
     await this.recordLocations(locations);
-    if (locations.length > 0) await this.tracking.postponeWatchdog();
-    await this.runSyncCycle();
+    if (locations.length === 0) await refreshDeviceStatus(this.runtime);
+    else await Promise.all([this.tracking.postponeWatchdog(), this.refreshDeviceStatusIfDue()]);
+    await this.scheduler.runDueJobs();
+    // Android destroys a headless app, and its requests, 2 s after its last task. Overlapping tasks prevent that.
+    if (!this.runtime.store.getState().isForeground) await this.scheduler.waitUntilIdle();
     await this.tracking.stopIfEnded();
   }
 
@@ -104,7 +112,7 @@ export class AppLifecycle {
       device.appState.onForegroundChange((isForeground) => this.handleForegroundChange(isForeground)),
       device.network.onConnectivityChange((isOnline) => this.handleConnectivityChange(isOnline)),
       device.battery.onChange(() => void refreshDeviceStatus(this.runtime)),
-      device.clock.startInterval(() => this.runForegroundCycle(), FOREGROUND_CYCLE_INTERVAL_MS),
+      device.clock.startInterval(() => void this.runForegroundCycle(), FOREGROUND_CYCLE_INTERVAL_MS),
       device.notifications.onTap((notificationTarget) => store.setState({ notificationTarget })),
       device.links.onIncomingLink((url) => {
         const joinCode = parseJoinLink(url);
@@ -114,13 +122,10 @@ export class AppLifecycle {
   }
 
   private handleForegroundChange(isForeground: boolean): void {
-    const { device, store } = this.runtime;
-    store.setState({ isForeground, nowMs: this.runtime.getNowMs() });
+    this.runtime.store.setState({ isForeground, nowMs: this.runtime.clock.getNowMs() });
     if (!isForeground) return;
-    const deviceLocales = device.localization.getLocales();
-    if (!shallow(deviceLocales, store.getState().deviceLocales)) store.setState({ deviceLocales });
     void this.scheduler.cancelBackoff();
-    void this.runSyncCycle();
+    void this.runForegroundCycle();
   }
 
   private handleConnectivityChange(isOnline: boolean): void {
@@ -131,15 +136,12 @@ export class AppLifecycle {
     void this.scheduler.cancelBackoff();
   }
 
-  private runForegroundCycle(): void {
+  private async runForegroundCycle(): Promise<void> {
     const { store } = this.runtime;
     if (!store.getState().isForeground) return;
-    store.setState({ nowMs: this.runtime.getNowMs() });
-    void this.runSyncCycle();
-  }
-
-  private async runSyncCycle(): Promise<void> {
-    await refreshDeviceStatus(this.runtime);
+    store.setState({ nowMs: this.runtime.clock.getNowMs() });
+    refreshRegionalSettings(this.runtime);
+    await Promise.all([refreshDeviceStatus(this.runtime), this.tracking.retryFailedStart()]);
     await this.scheduler.runDueJobs();
   }
 }

@@ -1,10 +1,11 @@
 import { createSession, type SessionManager } from "@/lib/auth/session";
 import type { DeviceServices } from "@/lib/device/device-services";
 import { createLocalization, type Localization } from "@/lib/settings/localization";
+import { refreshRegionalSettings } from "@/lib/settings/regional-settings";
 import { type AppStore, createAppStore } from "@/lib/state/app-store";
 import { FixQueue } from "@/lib/tracking/fix-queue";
 
-import { selectClockOffset } from "./clock-offset";
+import { CorrectedClock } from "./corrected-clock";
 
 /** The state and connections that every feature of one app process shares. */
 export interface Runtime extends Localization {
@@ -13,28 +14,16 @@ export interface Runtime extends Localization {
   store: AppStore;
   fixQueue: FixQueue;
   session: SessionManager;
-  /** The phone's time, corrected by its offset from the server's. */
-  getNowMs(): number;
+  clock: CorrectedClock;
 }
 
 export function createRuntime(device: DeviceServices, serverUrl: string): Runtime {
   const store = createAppStore(device.storage);
-  store.setState({ deviceLocales: device.localization.getLocales(), nowMs: device.clock.getNowMs() });
-
-  function updateClockOffset(serverTimeMs: number): void {
-    const measuredOffsetMs = serverTimeMs - device.clock.getNowMs();
-    const currentOffsetMs = store.getState().clockOffsetMs;
-    const clockOffsetMs = selectClockOffset(currentOffsetMs, measuredOffsetMs);
-    if (clockOffsetMs !== currentOffsetMs) void store.applyChange(() => ({ clockOffsetMs }));
-  }
-
-  return {
-    ...createLocalization(store.getState()),
-    device,
-    serverUrl,
-    store,
-    fixQueue: new FixQueue(device.storage, (queuedFixCounts) => store.setState({ queuedFixCounts })),
-    session: createSession({ device, serverUrl, store, onServerTime: updateClockOffset }),
-    getNowMs: () => device.clock.getNowMs() + store.getState().clockOffsetMs,
-  };
+  refreshRegionalSettings({ device, store });
+  const fixQueue = new FixQueue(device.storage, (queuedFixCounts) => store.setState({ queuedFixCounts }));
+  const clock = new CorrectedClock(device.clock, store, fixQueue);
+  store.setState({ nowMs: clock.getNowMs() });
+  const onServerTime = (serverTimeMs: number): void => clock.applyServerTime(serverTimeMs);
+  const session = createSession({ device, serverUrl, store, onServerTime });
+  return { ...createLocalization(store.getState()), device, serverUrl, store, fixQueue, session, clock };
 }

@@ -38,7 +38,13 @@ export const selectAppLanguage = createSelector(
 export function createLocalization(initialState: AppState): Localization {
   const i18n = createI18n(selectAppLanguage(initialState), RESOURCES);
   const selectFormatContext = createSelector(
-    [selectAppLanguage, (state) => state.settings.units, (state) => state.deviceLocales],
+    // A date formatter keeps the time zone in which it was created.
+    [
+      selectAppLanguage,
+      (state) => state.settings.units,
+      (state) => state.deviceLocales,
+      (state) => state.deviceTimeZone,
+    ],
     (language, units, deviceLocales) => createFormatContext(i18n, { language, units, deviceLocales }),
   );
   return { i18n, selectFormatContext };

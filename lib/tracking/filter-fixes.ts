@@ -42,9 +42,6 @@ export function filterFixes(initialFilter: FilterState, fixes: PositionFix[], no
     candidate = null;
   }
 
-  // After the clock was set back, every new fix would be older than the last accepted one.
-  if (lastAccepted && isInFuture(lastAccepted.measured, nowMs)) lastAccepted = null;
-
   for (const fix of fixes) {
     if ((fix.accuracyM ?? 0) > MAX_ACCURACY_M || isInFuture(fix, nowMs)) continue;
     if (!lastAccepted || calculateElapsedMs(lastAccepted.measured, fix) >= MAX_PLAUSIBILITY_GAP_MS) {
@@ -90,7 +87,7 @@ function suppressJitter(previous: PositionFix | undefined, fix: PositionFix): Po
   return { ...fix, lat: previous.lat, lon: previous.lon };
 }
 
-function isInFuture(fix: PositionFix, nowMs: number): boolean {
+export function isInFuture(fix: PositionFix, nowMs: number): boolean {
   return Date.parse(fix.at) - nowMs > MAX_FIX_LEAD_MS;
 }
 

@@ -75,6 +75,20 @@ export class FixQueue {
     return { accountId, deliveryId, fixes: fixes.slice(0, FIX_BATCH_SIZE) };
   }
 
+  listFixes(): PositionFix[] {
+    return this.chunks.flatMap((chunk) => chunk.fixes);
+  }
+
+  /** A fix that is replaced while its batch is in flight stays queued. */
+  replaceFixes(getReplacement: (fix: PositionFix) => PositionFix): Promise<void> {
+    return this.runChange(() => {
+      for (const chunk of this.chunks) {
+        chunk.fixes = chunk.fixes.map(getReplacement);
+        this.dirtyChunks.add(chunk);
+      }
+    });
+  }
+
   /** Removes by identity, because the queue can grow or be thinned while a batch is in flight. */
   removeBatch({ accountId, fixes }: DeliveryFixes): Promise<void> {
     const sentFixes = new Set(fixes);
@@ -116,7 +130,7 @@ export class FixQueue {
   }
 
   private thinFixes(): void {
-    const keptFixes = new Set(dropEverySecond(this.chunks.flatMap((chunk) => chunk.fixes)));
+    const keptFixes = new Set(dropEverySecond(this.listFixes()));
     for (const chunk of this.chunks) {
       chunk.fixes = chunk.fixes.filter((fix) => keptFixes.has(fix));
       if (chunk.fixes.length === 0) this.dirtyChunks.add(chunk);

@@ -8,11 +8,12 @@ import { selectTrackedDelivery } from "@/lib/delivery/delivery-selectors";
 import { restrictToDelivery } from "@/lib/delivery/delivery-state";
 import type { DeviceLocation, LocationHandler } from "@/lib/device/location";
 import { createCommand } from "@/lib/outbox/create-command";
+import { selectLocationOffset } from "@/lib/runtime/clock-offset";
 import type { Runtime } from "@/lib/runtime/runtime";
 import type { AppState, PersistedState } from "@/lib/state/app-state";
 
 import { createFix, isValidLocation } from "./create-fix";
-import { type AcceptedFix, filterFixes } from "./filter-fixes";
+import { type AcceptedFix, filterFixes, isInFuture } from "./filter-fixes";
 import { applyClockOffset, extendRecording } from "./recording";
 
 /** Location tasks can overlap, so the returned function records one task's locations at a time. */
@@ -22,12 +23,17 @@ export function createLocationRecorder(runtime: Runtime): LocationHandler {
 }
 
 async function recordLocations(runtime: Runtime, locations: DeviceLocation[]): Promise<void> {
+  await runtime.clock.compensateRollback();
   const state = runtime.store.getState();
   const delivery = selectTrackedDelivery(state);
   if (!delivery || !state.user) return;
 
   const recording = applyClockOffset(state.recording, state.clockOffsetMs);
-  const result = filterFixes(recording.filter, createFixes(runtime, delivery, locations), runtime.getNowMs());
+  const result = filterFixes(
+    recording.filter,
+    createFixes(runtime, delivery, locations),
+    runtime.clock.getNowMs(),
+  );
   const fixes = result.acceptedFixes.map((fix) => fix.reported);
   if (fixes.length === 0 && result.filter.candidate === recording.filter.candidate) return;
 
@@ -41,18 +47,30 @@ async function recordLocations(runtime: Runtime, locations: DeviceLocation[]): P
   );
 }
 
-/** The system can deliver a cached location from before Start, which is not part of the trip. */
-function createFixes(
-  { device, store }: Runtime,
-  delivery: Delivery,
-  locations: DeviceLocation[],
-): PositionFix[] {
+function createFixes(runtime: Runtime, delivery: Delivery, locations: DeviceLocation[]): PositionFix[] {
+  const { device, store } = runtime;
+  const validLocations = locations
+    .filter(isValidLocation)
+    .sort((first, second) => first.timestampMs - second.timestampMs);
+  const newestLocation = validLocations.at(-1);
+  if (!newestLocation) return [];
+
   const { clockOffsetMs } = store.getState();
-  const startedAtMs = Date.parse(delivery.startedAt ?? delivery.statusSince);
-  return locations
-    .filter((location) => isValidLocation(location) && location.timestampMs + clockOffsetMs >= startedAtMs)
-    .sort((first, second) => first.timestampMs - second.timestampMs)
-    .map((location) => createFix(location, device.generateId(), clockOffsetMs));
+  const offsetMs = selectLocationOffset(newestLocation.timestampMs, device.clock.getNowMs(), clockOffsetMs);
+  const earliestTimeMs = getEarliestFixTimeMs(runtime, delivery);
+  return validLocations
+    .filter((location) => location.timestampMs + offsetMs >= earliestTimeMs)
+    .map((location) => createFix(location, device.generateId(), offsetMs));
+}
+
+/**
+ * The system can deliver a cached location from before Start. After a clock correction, a fix dated before the last
+ * one would interleave with the server's track and add distance.
+ */
+function getEarliestFixTimeMs({ clock, store }: Runtime, delivery: Delivery): number {
+  const { lastFix } = store.getState().recording;
+  const isLastFixValid = lastFix !== null && !isInFuture(lastFix, clock.getNowMs());
+  return Date.parse(isLastFixValid ? lastFix.at : (delivery.startedAt ?? delivery.statusSince));
 }
 
 function applyGeofences(

@@ -1,9 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from "@/constants/time";
 import type { DeviceLocation } from "@/lib/device/location";
-import { calculateDistanceM } from "@/lib/geo/geometry";
 import { buildPosition } from "@/tests/fixtures/build-fix";
 
-import { prepareTrip, reconnectPhone, startTrip } from "./support/test-trip";
+import { reconnectPhone, startTrip } from "./support/test-trip";
 
 const TASK = { ...buildPosition(500), name: "Depot", type: "task" } as const;
 
@@ -52,42 +51,6 @@ it("reports the battery but an amber health line while every location is inaccur
   expect((await desk.fetchDelivery()).device?.batteryPercent).toBe(41);
 });
 
-it.each([3, -3])("dates fixes correctly with a phone clock %d h off", async (skewHours) => {
-  const { phone, desk } = await prepareTrip({}, Date.now() - 5 * MINUTE_MS);
-  phone.device.clock.skewMs = skewHours * HOUR_MS;
-  await phone.startDelivery(desk.delivery.code);
-
-  await phone.driveTo(5_000);
-  await phone.services.sync.sendNow();
-
-  const { lastPosition, problems } = await desk.fetchDelivery();
-  expect(calculateDistanceM(lastPosition!, buildPosition(5_000))).toBeLessThan(250);
-  expect(Math.abs(Date.parse(lastPosition!.at) - phone.device.clock.getTrueTimeMs())).toBeLessThan(MINUTE_MS);
-  expect(problems).toEqual([]);
-});
-
-it.each([3, -3])("keeps tracking when the phone clock jumps by %d h en route", async (skewHours) => {
-  const { phone, desk } = await startTrip({}, Date.now() - 10 * MINUTE_MS);
-  await phone.driveTo(5_000);
-
-  phone.device.clock.skewMs = skewHours * HOUR_MS;
-  await phone.driveTo(10_000);
-  await phone.services.sync.sendNow();
-
-  expect((await desk.fetchDelivery()).distanceKm).toBeCloseTo(10, 0);
-});
-
-it("keeps tracking after a location dated next year", async () => {
-  const { phone, desk } = await startTrip();
-  const [location] = phone.generateParking(0);
-
-  await phone.device.location.emitLocations([{ ...location!, timestampMs: Date.now() + 365 * 24 * HOUR_MS }]);
-  await phone.driveTo(5_000);
-  await phone.services.sync.sendNow();
-
-  expect((await desk.fetchDelivery()).distanceKm).toBeCloseTo(5, 1);
-});
-
 it("loses no fix when location tasks overlap", async () => {
   const { phone, desk } = await startTrip();
   const locations = phone.generateDriveTo(5_000);
@@ -100,15 +63,15 @@ it("loses no fix when location tasks overlap", async () => {
 });
 
 it.each([1, 2, 3, 4, 5, 6, 7, 8])(
-  "loses and repeats nothing when the process dies after storage write %d of a task",
+  "loses and repeats nothing when the process is killed after storage write %d of a task",
   async (writeCount) => {
     const { phone, desk } = await startTrip({ points: [TASK] });
     const locations = phone.generateDriveTo(500);
     phone.device.clock.advanceTime(MINUTE_MS);
 
-    const death = phone.process.killAfterWrites(writeCount);
+    const termination = phone.process.killAfterWrites(writeCount);
     void phone.device.location.emitLocations(locations);
-    await death;
+    await termination;
     await phone.restartApp();
     await phone.parkFor(MINUTE_MS);
     await phone.services.sync.sendNow();

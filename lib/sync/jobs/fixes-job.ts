@@ -8,6 +8,7 @@ import { logFailure } from "@/lib/runtime/log-failure";
 import type { Runtime } from "@/lib/runtime/runtime";
 import type { AppState } from "@/lib/state/app-state";
 import { getBackoffDelayMs, type SyncContext, type SyncJob } from "@/lib/sync/sync-job";
+import { verifyClockAfterFailure } from "@/lib/sync/verify-clock";
 import type { DeliveryFixes } from "@/lib/tracking/fix-queue";
 import { findLocationOffReason } from "@/lib/tracking/location-access";
 import { selectQueueCounts } from "@/lib/tracking/tracking-health";
@@ -24,6 +25,7 @@ export function createFixesJob(runtime: Runtime): SyncJob {
       return isUrgent ? 0 : FIX_SEND_INTERVAL_MS;
     },
     async run(context) {
+      await verifyClockAfterFailure(runtime, "fixes");
       const { accountId } = context;
       const deliveryId = selectTrackedDelivery(store.getState())?.id;
       // Without fixes, an empty batch still reports the battery and location state.
@@ -57,7 +59,7 @@ async function sendBatch(
   }
   if (fixes.length === 0) return;
   await runtime.store.applyChange(
-    restrictToDelivery(deliveryId, () => ({ lastFixSentAtMs: runtime.getNowMs() })),
+    restrictToDelivery(deliveryId, () => ({ lastFixSentAtMs: runtime.clock.getNowMs() })),
   );
 }
 

@@ -1,6 +1,6 @@
 import { isFinalError } from "@/common/api/api-error";
 import type { Command } from "@/lib/outbox/command";
-import { acknowledgeCommand, rejectCommand, rejectPhoto, replaceCommand } from "@/lib/outbox/outbox-changes";
+import { acknowledgeCommand, rejectCommand, rejectPhoto, updateCommand } from "@/lib/outbox/outbox-changes";
 import { selectUnsentCommands } from "@/lib/outbox/outbox-selectors";
 import { createMessageBody, sendCommand } from "@/lib/outbox/send-command";
 import { uploadCommandPhoto } from "@/lib/outbox/upload-photo";
@@ -8,6 +8,7 @@ import type { Runtime } from "@/lib/runtime/runtime";
 import type { StateChange } from "@/lib/state/app-store";
 import type { PushChannel } from "@/lib/sync/push-channel";
 import { getBackoffDelayMs, type SyncContext, type SyncJob } from "@/lib/sync/sync-job";
+import { verifyClockAfterFailure } from "@/lib/sync/verify-clock";
 
 /** Sends the account's commands in order. A retryable failure stops at that command; a final one drops it. */
 export function createOutboxJob(runtime: Runtime, pushChannel: PushChannel): SyncJob {
@@ -24,7 +25,7 @@ export function createOutboxJob(runtime: Runtime, pushChannel: PushChannel): Syn
     try {
       if (needsUpload) {
         const url = await uploadCommandPhoto(runtime, client, { ...command, photo });
-        return replaceCommand({ ...command, photo: { ...photo, url } });
+        return updateCommand(command.clientId, { photo: { ...photo, url } });
       }
       const isSentOverSocket =
         command.kind === "message" &&
@@ -40,6 +41,7 @@ export function createOutboxJob(runtime: Runtime, pushChannel: PushChannel): Syn
   }
 
   async function flushOutbox(context: SyncContext): Promise<void> {
+    await verifyClockAfterFailure(runtime, "outbox");
     const { accountId } = context;
     for (let command = findNextCommand(accountId); command; command = findNextCommand(accountId)) {
       await store.applyChange(await runNextStep(context, command));

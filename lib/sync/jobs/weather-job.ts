@@ -53,7 +53,7 @@ function raiseWarnings(runtime: Runtime, weather: WeatherSnapshot, distanceKm?: 
     weatherCode: weather.weatherCode ?? undefined,
   };
   return (state) => {
-    const nowMs = runtime.getNowMs();
+    const nowMs = runtime.clock.getNowMs();
     const warnings = selectNewWarnings(weather, state.lastWarnedAtMs, nowMs);
     if (warnings.length === 0 || !selectIsTracking(state)) return {};
     const commands = warnings.map((warning) =>

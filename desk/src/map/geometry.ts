@@ -35,7 +35,7 @@ export function createFeatureCollection(features: Feature[]): FeatureCollection 
 }
 
 export function isValidPosition({ lat, lon }: LatLon): boolean {
-  return Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
 
 /** Six decimals resolve about 10 cm. */

@@ -57,9 +57,10 @@ function listPositions(geometry: Geometry | null, kind: "line" | "point"): Posit
   }
 }
 
-function parsePosition([lon = NaN, lat = NaN]: Position): Coordinate {
-  if (!isValidPosition({ lat, lon }))
-    throw new RouteFileError("invalidCoordinate", `${JSON.stringify(lat)}, ${JSON.stringify(lon)}`);
+function parsePosition([rawLon, rawLat]: unknown[]): Coordinate {
+  // Some exporters write numbers as JSON strings. Going through text also makes null and "" NaN, not 0.
+  const [lon = NaN, lat = NaN] = [rawLon, rawLat].map((value) => Number(String(value).trim() || NaN));
+  if (!isValidPosition({ lat, lon })) throw new RouteFileError("invalidCoordinate", `${rawLat}, ${rawLon}`);
   return [roundDegrees(lon), roundDegrees(lat)];
 }
 
@@ -71,7 +72,10 @@ function getStopName(properties: GeoJsonProperties): string {
   const text =
     candidates.find((value): value is string => typeof value === "string" && value.trim() !== "") ?? "";
   const name = /^(?:label|name)=(.*)$/m.exec(text)?.[1] ?? text;
-  return name.replace(/\s+/g, " ").trim().slice(0, NAME_MAX_LENGTH);
+  return name
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim()
+    .slice(0, NAME_MAX_LENGTH);
 }
 
 function limitVertexCount(vertices: Coordinate[]): RouteLine {

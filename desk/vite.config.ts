@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import react from "@vitejs/plugin-react";
 import autoprefixer from "autoprefixer";
 import tailwindcss from "tailwindcss";
@@ -8,7 +10,7 @@ const serverUrl = process.env.KILOPOST_SERVER_URL ?? "http://localhost:8080";
 export default defineConfig({
   base: "/desk/",
   plugins: [react()],
-  resolve: { tsconfigPaths: true },
+  resolve: { alias: { "@": path.resolve(import.meta.dirname, "..") } },
   css: { postcss: { plugins: [tailwindcss(), autoprefixer()] } },
   // theme.config.js is CommonJS, which the development server converts only for listed modules.
   optimizeDeps: { include: ["@/theme.config"] },

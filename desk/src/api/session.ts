@@ -10,12 +10,14 @@ import {
 } from "@/common/api";
 import { type AccessTokenSource, createApiClient } from "@/common/api/api-client";
 import { isUnauthorizedError } from "@/common/api/api-error";
+import { hasUnsavedInput } from "@/desk/src/ui/unsaved-input";
 
 import { CLIENT_OPTIONS, publicClient } from "./public-client";
 import { queryClient } from "./query-client";
 
 interface SessionState {
-  status: "unknown" | "signedOut" | "signedIn";
+  /** `expired` keeps the current view mounted, so that signing in again saves its unsaved input. */
+  status: "unknown" | "signedOut" | "signedIn" | "expired";
   /** Stays set after a sign-out, so that the screens can render until they unmount. */
   user?: User;
   /** Held only in memory; the refresh token is in an HttpOnly cookie. */
@@ -44,13 +46,13 @@ export function useCurrentUser(): User {
 
 export async function signIn(credentials: LoginRequest): Promise<void> {
   const { data: session } = await logInToDesk({ client: publicClient, body: credentials });
-  queryClient.removeQueries();
   storeSession(session);
+  void queryClient.invalidateQueries();
 }
 
 export async function signOut(): Promise<void> {
   await logOutOfDesk({ client: publicClient });
-  clearSession();
+  clearSession("signedOut");
 }
 
 async function requestAccessToken(): Promise<string> {
@@ -59,7 +61,7 @@ async function requestAccessToken(): Promise<string> {
     storeSession(session);
     return session.accessToken;
   } catch (error) {
-    if (isUnauthorizedError(error)) clearSession();
+    if (isUnauthorizedError(error)) clearSession(hasUnsavedInput() ? "expired" : "signedOut");
     throw error;
   }
 }
@@ -68,6 +70,6 @@ function storeSession(session: DeskSession): void {
   useSession.setState({ status: "signedIn", ...session });
 }
 
-function clearSession(): void {
-  useSession.setState({ status: "signedOut", accessToken: undefined });
+export function clearSession(status: "signedOut" | "expired"): void {
+  useSession.setState({ status, accessToken: undefined });
 }

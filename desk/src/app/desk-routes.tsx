@@ -5,6 +5,7 @@ import { Navigate, Route, Routes, useLocation } from "react-router";
 import { AccountPage } from "@/desk/src/account/account-page";
 import { InvitationPage } from "@/desk/src/account/invitation-page";
 import { PasswordResetPage } from "@/desk/src/account/password-reset-page";
+import { SessionExpiredDialog } from "@/desk/src/account/session-expired-dialog";
 import { SignInPage } from "@/desk/src/account/sign-in-page";
 import { tokenSource, useSession } from "@/desk/src/api/session";
 import { DeliveriesPage } from "@/desk/src/deliveries/deliveries-page";
@@ -28,7 +29,7 @@ export function DeskRoutes(): ReactElement {
         <Route path="sign-in" element={<SignInPage />} />
         <Route path="password-reset" element={<PasswordResetPage />} />
         <Route path="invitation" element={<InvitationPage />} />
-        <Route element={status === "signedIn" ? <DeskLayout /> : <SignInRedirect />}>
+        <Route element={status === "signedOut" ? <SignInRedirect /> : <DeskLayout />}>
           <Route index element={<Navigate to="/deliveries" replace />} />
           <Route path="deliveries/new" element={<NewDeliveryPage />} />
           <Route path="deliveries/:deliveryId/duplicate" element={<NewDeliveryPage />} />
@@ -40,6 +41,7 @@ export function DeskRoutes(): ReactElement {
           <Route path="*" element={<NotFoundPage />} />
         </Route>
       </Routes>
+      {status === "expired" && <SessionExpiredDialog />}
       <ConfirmationHost />
       <ToastHost />
     </>
@@ -48,15 +50,15 @@ export function DeskRoutes(): ReactElement {
 
 /** Tries the refresh cookie. Success and refusal both set the session's status, which unmounts this page. */
 function SessionRestore(): ReactElement {
-  const { error, refetch } = useQuery({
+  const sessionQuery = useQuery({
     queryKey: ["session"],
     queryFn: tokenSource.refreshAccessToken,
     gcTime: 0,
   });
-  if (!error) return <StartupPage />;
+  if (sessionQuery.errorUpdateCount === 0) return <StartupPage />;
   return (
     <main className="flex h-dvh">
-      <ErrorState error={error} onRetry={refetch} />
+      <ErrorState query={sessionQuery} />
     </main>
   );
 }

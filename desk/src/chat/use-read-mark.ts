@@ -2,6 +2,7 @@ import { focusManager, useMutation } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
 
 import { type ChatMessage, type DeliveryHeader, markMessagesRead } from "@/common/api";
+import { ConnectionError } from "@/common/api/api-error";
 import { client } from "@/desk/src/api/session";
 
 /** `messages` and the result are newest first. */
@@ -18,7 +19,7 @@ export function useReadMark(delivery: DeliveryHeader, messages: ChatMessage[]): 
   const { mutate: sendReadMark } = useMutation({
     mutationFn: (sequence: number) =>
       markMessagesRead({ client, path: { id: delivery.id }, body: { sequence } }),
-    retry: 3,
+    retry: (_failureCount, error) => error instanceof ConnectionError,
   });
   useEffect(() => {
     if (isTabVisible && unreadSequence) sendReadMark(unreadSequence);

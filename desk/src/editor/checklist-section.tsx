@@ -1,5 +1,5 @@
 import { type KeyboardEvent, type ReactElement, useState } from "react";
-import { useFieldArray, useFormContext, useFormState } from "react-hook-form";
+import { useFieldArray, useFormContext, useFormState, useWatch } from "react-hook-form";
 import { MdAdd, MdBookmarkAdd, MdClose } from "react-icons/md";
 
 import type { ChecklistTemplate } from "@/common/api";
@@ -8,7 +8,7 @@ import { Button, IconButton } from "@/desk/src/ui/button";
 import { TextField } from "@/desk/src/ui/fields";
 
 import { SaveTemplateDialog, TemplateChips } from "./checklist-templates";
-import type { DeliveryValues } from "./delivery-values";
+import { type DeliveryValues, omitBlankItems } from "./delivery-values";
 import { EditorSection } from "./editor-section";
 
 const EMPTY_ITEM = { label: "", requiresPhoto: false };
@@ -18,11 +18,12 @@ export function ChecklistSection(): ReactElement {
   const form = useFormContext<DeliveryValues>();
   const { errors } = useFormState<DeliveryValues>({ name: "checklist" });
   const { fields, append, insert, remove } = useFieldArray({ control: form.control, name: "checklist" });
+  const filledItems = omitBlankItems(useWatch({ control: form.control, name: "checklist" }));
   const [isSavingTemplate, setIsSavingTemplate] = useState(false);
 
   /** Adds to the items that are there, so that templates combine and nothing typed is lost. */
   function applyTemplate({ items }: ChecklistTemplate): void {
-    const labels = new Set(form.getValues("checklist").map((item) => item.label));
+    const labels = new Set(filledItems.map((item) => item.label));
     append(
       items.filter((item) => !labels.has(item.label)),
       { shouldFocus: false },
@@ -79,7 +80,7 @@ export function ChecklistSection(): ReactElement {
         <Button size="small" icon={MdAdd} onClick={() => append(EMPTY_ITEM)}>
           {t("checklist.addItem")}
         </Button>
-        {fields.length > 0 && (
+        {filledItems.length > 0 && (
           <Button
             size="small"
             variant="ghost"
@@ -91,7 +92,7 @@ export function ChecklistSection(): ReactElement {
         )}
       </div>
       {isSavingTemplate && (
-        <SaveTemplateDialog items={form.getValues("checklist")} onClose={() => setIsSavingTemplate(false)} />
+        <SaveTemplateDialog items={filledItems} onClose={() => setIsSavingTemplate(false)} />
       )}
     </EditorSection>
   );

@@ -24,6 +24,12 @@ describe("toDeliveryUpdate", () => {
     });
   });
 
+  it("ignores a blank checklist row", () => {
+    const checklist = [...initialValues.checklist, { label: " ", requiresPhoto: false }];
+
+    expect(toDeliveryUpdate(initialValues, { ...initialValues, checklist })).toEqual({});
+  });
+
   it("keeps the ID and due time of a renamed stop", () => {
     const stops = initialValues.stops.map((stop) => ({ ...stop, name: "Gate 4" }));
 

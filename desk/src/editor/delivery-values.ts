@@ -39,7 +39,7 @@ export function createDeliverySchema(localization: Localization): z.ZodType<Deli
   const { t, format } = localization;
   const checklistItem = z.object({
     itemId: z.string().optional(),
-    label: createRequiredTextSchema(format, CHECKLIST_LABEL_MAX_LENGTH),
+    label: createTextSchema(format, CHECKLIST_LABEL_MAX_LENGTH),
     requiresPhoto: z.boolean(),
   });
   return z.object({
@@ -99,6 +99,11 @@ export function toDeliveryUpdate(initialValues: DeliveryValues, values: Delivery
   );
 }
 
+/** Enter in the last item adds a row, which users often leave blank. */
+export function omitBlankItems(checklist: DeliveryValues["checklist"]): DeliveryValues["checklist"] {
+  return checklist.filter((item) => item.label.trim() !== "");
+}
+
 function toRequestFields({
   title,
   vehiclePlate,
@@ -109,6 +114,10 @@ function toRequestFields({
     title,
     vehiclePlate,
     points: stops.map(toPointInput),
-    checklist: checklist.map(({ itemId, label, requiresPhoto }) => ({ id: itemId, label, requiresPhoto })),
+    checklist: omitBlankItems(checklist).map(({ itemId, label, requiresPhoto }) => ({
+      id: itemId,
+      label,
+      requiresPhoto,
+    })),
   };
 }

@@ -1,13 +1,6 @@
 import { type KeyboardEvent, type ReactElement, useRef } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import {
-  MdArrowDownward,
-  MdArrowUpward,
-  MdBookmarkAdd,
-  MdDelete,
-  MdExpandMore,
-  MdMoreHoriz,
-} from "react-icons/md";
+import { MdBookmarkAdd, MdDelete, MdExpandMore } from "react-icons/md";
 
 import { joinDetails } from "@/common/format/join-details";
 import { formatDateTime } from "@/common/format/times";
@@ -18,8 +11,7 @@ import { useLocalization } from "@/desk/src/preferences/localization-provider";
 import { saveLocation } from "@/desk/src/stops/saved-locations";
 import { StopFields } from "@/desk/src/stops/stop-fields";
 import { EMPTY_STOP } from "@/desk/src/stops/stop-values";
-import { IconButton } from "@/desk/src/ui/button";
-import { Menu } from "@/desk/src/ui/menu";
+import { createMoveItems, ItemMenu } from "@/desk/src/ui/menu";
 import { showToast } from "@/desk/src/ui/toast";
 
 import type { DeliveryValues } from "./delivery-values";
@@ -107,29 +99,13 @@ function StopCardMenu({
     showToast(t("savedItem.saved", { name }));
   });
   return (
-    <Menu
-      trigger={
-        <IconButton
-          size="small"
-          variant="ghost"
-          icon={MdMoreHoriz}
-          label={t("action.actionsFor", { name })}
-        />
-      }
+    <ItemMenu
+      name={name}
       groups={[
         [{ label: t("editor.saveLocation"), icon: MdBookmarkAdd, onSelect: saving.mutate }],
-        [
-          index > 0 && {
-            label: t("action.moveUp"),
-            icon: MdArrowUpward,
-            onSelect: () => stopList.moveStop(index, index - 1),
-          },
-          index < stopList.fields.length - 1 && {
-            label: t("action.moveDown"),
-            icon: MdArrowDownward,
-            onSelect: () => stopList.moveStop(index, index + 1),
-          },
-        ],
+        createMoveItems(t, index, stopList.fields.length, (targetIndex) =>
+          stopList.moveStop(index, targetIndex),
+        ),
         [
           {
             label: t("action.remove"),

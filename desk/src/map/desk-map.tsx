@@ -17,6 +17,8 @@ const MAP_ASSETS = {
   workerUrl,
   tileUrl: `${location.origin}${import.meta.env.BASE_URL}base-map/{z}/{x}/{y}.pbf`,
 };
+/** Shows enough cities around a single position to tell where it is. */
+const REGION_ZOOM = 6;
 const darkSchemeQuery = matchMedia("(prefers-color-scheme: dark)");
 
 interface DeskMapProps extends Omit<BaseMapProps, "assets" | "colorScheme"> {
@@ -65,7 +67,11 @@ export function DeskMap({ subjectCoordinates, subjectKey, children, ...props }: 
           {...props}
         >
           {children}
-          <MapCamera coordinates={subjectCoordinates} subjectKey={`${subjectKey}:${fitRequestCount}`} />
+          <MapCamera
+            maxZoom={subjectCoordinates.length === 1 ? REGION_ZOOM : undefined}
+            coordinates={subjectCoordinates}
+            subjectKey={`${subjectKey}:${fitRequestCount}`}
+          />
           <ZoomButtons
             canFit={subjectCoordinates.length > 0}
             onFit={() => setFitRequestCount(fitRequestCount + 1)}

@@ -70,7 +70,7 @@ function createPointFeatures(points: readonly MapPoint[], palette: Palette): Fea
       circle(coordinates, point.radiusM, { units: "meters", properties: { color } }),
       createFeature(
         { type: "Point", coordinates },
-        { color, title: point.name, ...(isStop && { number: isNumbered ? String(++stopCount) : "•" }) },
+        { color, title: point.name, ...(isStop && { number: isNumbered ? String(++stopCount) : "" }) },
       ),
     ];
   });

@@ -21,7 +21,8 @@ const PAN_OFFSETS_PX: Record<string, [x: number, y: number]> = {
 /** The content of a full-screen dialog. Buttons, wheel and pinch zoom; dragging and the arrow keys pan. */
 export function PhotoViewer({ photoUrl, title }: { photoUrl: string; title: string }): ReactElement {
   const { t } = useLocalization();
-  const { data: photo, error, refetch } = usePhoto(photoUrl);
+  const photoQuery = usePhoto(photoUrl);
+  const photo = photoQuery.data;
   const panzoomRef = useRef<PanzoomObject>(null);
 
   const attachPanzoom = useCallback((element: HTMLDivElement) => {
@@ -56,8 +57,8 @@ export function PhotoViewer({ photoUrl, title }: { photoUrl: string; title: stri
           <IconButton icon={MdClose} label={t("action.close")} />
         </Dialog.Close>
       </div>
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
+      {photoQuery.isError ? (
+        <ErrorState query={photoQuery} />
       ) : (
         <div className="min-h-0 flex-1 bg-scrim">
           <div ref={attachPanzoom} className="flex size-full">

@@ -38,11 +38,10 @@ export function Acknowledgement({ problem }: { problem: Problem }): ReactElement
   });
   if (problem.acknowledgedAt) {
     return (
-      <p className="flex min-w-0 gap-1 text-[13px] text-textSecondary">
-        <MdCheck size={16} className="mt-0.5 shrink-0 text-success" aria-hidden />
-        <span className="min-w-0 break-words">
-          {t("problems.acknowledgedBy", { name: problem.acknowledgedByName ?? format.t("role.operator") })}
-        </span>
+      <p className="min-w-0 max-w-full text-balance break-words text-right text-[13px] text-textSecondary">
+        <MdCheck size={16} className="mr-1 inline text-success" aria-hidden />
+
+        {t("problems.acknowledgedBy", { name: problem.acknowledgedByName ?? format.t("role.operator") })}
       </p>
     );
   }

@@ -1,13 +1,5 @@
 import type { ReactElement } from "react";
-import {
-  MdArrowDownward,
-  MdArrowUpward,
-  MdCheck,
-  MdDelete,
-  MdEdit,
-  MdMoreHoriz,
-  MdUndo,
-} from "react-icons/md";
+import { MdCheck, MdDelete, MdEdit, MdUndo } from "react-icons/md";
 
 import {
   type Delivery,
@@ -21,9 +13,8 @@ import { isEnRoute } from "@/common/delivery/status";
 import { client } from "@/desk/src/api/session";
 import { refetchDelivery, useAction } from "@/desk/src/api/use-action";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
-import { IconButton } from "@/desk/src/ui/button";
 import { requestConfirmation } from "@/desk/src/ui/confirmation";
-import { Menu } from "@/desk/src/ui/menu";
+import { createMoveItems, ItemMenu } from "@/desk/src/ui/menu";
 
 interface PointMenuProps {
   delivery: Delivery;
@@ -66,32 +57,14 @@ export function PointMenu({ delivery, point, onEdit }: PointMenuProps): ReactEle
         }
       : { label: t("stop.markDone"), icon: MdCheck, onSelect: () => stateChange.mutate("done") };
   return (
-    <Menu
-      trigger={
-        <IconButton
-          size="small"
-          variant="ghost"
-          icon={MdMoreHoriz}
-          label={t("action.actionsFor", { name })}
-        />
-      }
+    <ItemMenu
+      name={name}
       groups={[
         [
           { label: t("action.edit"), icon: MdEdit, onSelect: onEdit },
           isEnRoute(delivery.status) && stateItem,
         ],
-        [
-          index > 0 && {
-            label: t("action.moveUp"),
-            icon: MdArrowUpward,
-            onSelect: () => reordering.mutate(index - 1),
-          },
-          index < pointIds.length - 1 && {
-            label: t("action.moveDown"),
-            icon: MdArrowDownward,
-            onSelect: () => reordering.mutate(index + 1),
-          },
-        ],
+        createMoveItems(t, index, pointIds.length, reordering.mutate),
         [{ label: t("action.remove"), icon: MdDelete, isDestructive: true, onSelect: removal.mutate }],
       ]}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { MdHeadsetMic, MdHowToReg, MdLocalShipping, MdMail, MdMoreHoriz, MdPersonOff } from "react-icons/md";
+import { MdHeadsetMic, MdHowToReg, MdLocalShipping, MdMail, MdPersonOff } from "react-icons/md";
 
 import { deactivateUser, reactivateUser, type User, type UserState } from "@/common/api";
 import type { Tone } from "@/common/presentation/tones";
@@ -7,11 +7,10 @@ import { client, useCurrentUser } from "@/desk/src/api/session";
 import { refetchQueries, useAction } from "@/desk/src/api/use-action";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
 import { Badge } from "@/desk/src/ui/badge";
-import { IconButton } from "@/desk/src/ui/button";
 import { CallLink } from "@/desk/src/ui/call-link";
 import { requestConfirmation } from "@/desk/src/ui/confirmation";
 import { IconTile } from "@/desk/src/ui/icon-tile";
-import { Menu } from "@/desk/src/ui/menu";
+import { ItemMenu } from "@/desk/src/ui/menu";
 
 import { sendInvitation, USERS_KEY } from "./user-queries";
 
@@ -55,15 +54,8 @@ export function UserRow({ user }: { user: User }): ReactElement {
       <div className="flex min-w-28 justify-end">
         <Badge tone={STATE_TONES[user.state]}>{t(`team.state.${user.state}`)}</Badge>
       </div>
-      <Menu
-        trigger={
-          <IconButton
-            size="small"
-            variant="ghost"
-            icon={MdMoreHoriz}
-            label={t("action.actionsFor", { name })}
-          />
-        }
+      <ItemMenu
+        name={name}
         groups={[
           [
             user.state === "invited" && {

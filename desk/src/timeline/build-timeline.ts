@@ -1,3 +1,4 @@
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { MdAdd, MdBlock, MdCheck, MdLogout, MdPhotoCamera } from "react-icons/md";
 
 import type { AlertEvent, ChatMessage, ChecklistItem, Delivery, Point, Problem } from "@/common/api";
@@ -128,7 +129,9 @@ function createPointEntries(
       detail: t("timeline.stopDone"),
     });
   if (arrivedAt && departedAt) {
-    const detail = t("timeline.leftAfter", { duration: formatElapsedTime(format, arrivedAt, departedAt) });
+    const duration = formatElapsedTime(format, arrivedAt, departedAt);
+    const hasWaited = differenceInMinutes(departedAt, arrivedAt) > 0;
+    const detail = hasWaited ? t("timeline.leftAfter", { duration }) : format.t("pointState.passed");
     entries.push({
       key: `${id}:departed`,
       at: departedAt,

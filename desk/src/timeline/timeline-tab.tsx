@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { Delivery, Problem } from "@/common/api";
+import { hasEnded } from "@/common/delivery/status";
 import { formatDateTime } from "@/common/format/times";
 import { PROBLEM_APPEARANCE } from "@/common/presentation/appearance";
 import { TONE_CLASSES } from "@/common/presentation/tones";
@@ -9,6 +10,7 @@ import { useNow } from "@/desk/src/live/use-now";
 import { PhotoThumbnail } from "@/desk/src/photos/photo-thumbnail";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
 import { Acknowledgement, ProblemSummary } from "@/desk/src/problems/problem-summary";
+import { CopyButton } from "@/desk/src/ui/copy-button";
 import { LoadMoreButton } from "@/desk/src/ui/load-more-button";
 import { QueryContent } from "@/desk/src/ui/query-content";
 import { StepItem, StepNote } from "@/desk/src/ui/step-item";
@@ -23,6 +25,7 @@ export function TimelineTab({ delivery }: { delivery: Delivery }): ReactElement 
   const messages = messagesQuery.data ?? [];
   return (
     <>
+      {!delivery.driver && !hasEnded(delivery) && <AwaitingDriverCard code={delivery.code} />}
       {delivery.problems
         .filter((problem) => !problem.resolvedAt)
         .reverse()
@@ -51,6 +54,20 @@ export function TimelineTab({ delivery }: { delivery: Delivery }): ReactElement 
       </QueryContent>
       <LoadMoreButton queries={[alertsQuery, messagesQuery]} label={t("timeline.loadEarlier")} />
     </>
+  );
+}
+
+function AwaitingDriverCard({ code }: { code: string }): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <div className="mx-4 mt-3 rounded-card border border-brand bg-brand/7 p-4">
+      <p className="font-semibold">{t("code.awaitingDriver")}</p>
+      <p className="text-[13px] text-textSecondary">{t("code.awaitingDriverDescription")}</p>
+      <div className="mt-2 flex items-center justify-between gap-3">
+        <p className="select-all font-mono text-2xl font-bold tracking-wider">{code}</p>
+        <CopyButton size="small" text={code} />
+      </div>
+    </div>
   );
 }
 

@@ -1,8 +1,13 @@
 import { DropdownMenu } from "radix-ui";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import type { IconType } from "react-icons";
+import { MdArrowDownward, MdArrowUpward, MdMoreHoriz } from "react-icons/md";
 
 import { mergeClasses } from "@/common/presentation/merge-classes";
+import type { Localization } from "@/desk/src/preferences/localization";
+import { useLocalization } from "@/desk/src/preferences/localization-provider";
+
+import { IconButton } from "./button";
 
 interface MenuItem {
   label: string;
@@ -68,4 +73,32 @@ export function Menu({ trigger, header, groups }: MenuProps): ReactElement {
       </DropdownMenu.Portal>
     </DropdownMenu.Root>
   );
+}
+
+/** The menu of one list item, which `name` identifies to a screen reader. */
+export function ItemMenu({ name, groups }: { name: string } & Pick<MenuProps, "groups">): ReactElement {
+  const { t } = useLocalization();
+  const label = t("action.actionsFor", { name });
+  return (
+    <Menu
+      trigger={<IconButton size="small" variant="ghost" icon={MdMoreHoriz} label={label} />}
+      groups={groups}
+    />
+  );
+}
+
+export function createMoveItems(
+  t: Localization["t"],
+  index: number,
+  itemCount: number,
+  onMove: (targetIndex: number) => void,
+): (MenuItem | false)[] {
+  return [
+    index > 0 && { label: t("action.moveUp"), icon: MdArrowUpward, onSelect: () => onMove(index - 1) },
+    index < itemCount - 1 && {
+      label: t("action.moveDown"),
+      icon: MdArrowDownward,
+      onSelect: () => onMove(index + 1),
+    },
+  ];
 }

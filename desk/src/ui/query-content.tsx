@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { MdCloudOff, MdRefresh } from "react-icons/md";
 
 import { describeError } from "@/common/presentation/describe-error";
@@ -8,7 +9,7 @@ import { Button } from "./button";
 import { EmptyState } from "./empty-state";
 
 interface QueryContentProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  query: Pick<UseQueryResult<Data>, "data" | "error" | "errorUpdateCount" | "isFetching" | "refetch">;
   /** Shown when the data is an empty array. */
   empty?: ReactNode;
   children(data: Data): ReactNode;
@@ -16,13 +17,20 @@ interface QueryContentProps<Data> {
 
 /** Renders a query's loading, error, empty or loaded state. Cached data stays visible when a refetch fails. */
 export function QueryContent<Data>({ query, empty, children }: QueryContentProps<Data>): ReactNode {
-  const { data, error, refetch } = query;
-  if (data === undefined) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+  const { data, errorUpdateCount } = query;
+  if (data === undefined) return errorUpdateCount > 0 ? <ErrorState query={query} /> : <SkeletonRows />;
   return empty && Array.isArray(data) && data.length === 0 ? empty : children(data);
 }
 
-export function ErrorState({ error, onRetry }: { error: Error; onRetry(): unknown }): ReactElement {
+export function ErrorState({
+  query,
+}: {
+  query: Pick<UseQueryResult, "error" | "isFetching" | "refetch">;
+}): ReactElement {
   const { t, format } = useLocalization();
+  // A query without data clears its error while it refetches, and the message must not flicker with each poll.
+  const [error, setError] = useState(query.error);
+  if (query.error && query.error !== error) setError(query.error);
   return (
     <div role="alert" className="m-auto">
       <EmptyState
@@ -31,7 +39,7 @@ export function ErrorState({ error, onRetry }: { error: Error; onRetry(): unknow
         title={t("state.errorTitle")}
         description={describeError(format, error)}
       >
-        <Button icon={MdRefresh} onClick={() => onRetry()}>
+        <Button icon={MdRefresh} isPending={query.isFetching} onClick={() => query.refetch()}>
           {t("action.retry")}
         </Button>
       </EmptyState>

@@ -1,3 +1,4 @@
+import { changePassword } from "@/common/api";
 import { OPERATOR_ACCOUNT } from "@/dev/seed/accounts";
 import { createTestDriver } from "@/tests/support/api";
 import type { TestServer } from "@/tests/support/test-server";
@@ -30,6 +31,23 @@ test("signing out lasts across a reload", async ({ page, desk }) => {
   await page.goto("/desk/team");
 
   await expect(page).toHaveTitle("Sign in · Kilopost");
+});
+
+test("a session that ends keeps the form, which is saved after signing in again", async ({
+  page,
+  desk,
+  operator,
+}) => {
+  await desk.openPath("/deliveries/new");
+  await desk.getField("Title").fill("Bremen → Metz");
+
+  const body = { currentPassword: password, newPassword: "another-password" };
+  await changePassword({ client: operator.client, body });
+  await desk.getField("Password").fill(body.newPassword);
+  await desk.getButton("Sign in").click();
+  await desk.getButton("Create delivery").click();
+
+  await expect(page.getByRole("dialog", { name: "Delivery code" })).toContainText("Bremen → Metz");
 });
 
 test("an e-mailed code resets the password", async ({ page, desk, server }) => {

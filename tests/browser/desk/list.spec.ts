@@ -1,6 +1,12 @@
 import { readFile } from "node:fs/promises";
 
-import { createTestDelivery, sendTestFixes, setTestStatus } from "@/tests/support/api";
+import {
+  createTestDelivery,
+  createTestDriver,
+  sendTestFixes,
+  setTestStatus,
+  startTestDelivery,
+} from "@/tests/support/api";
 
 import { expect, test } from "./fixtures";
 import { getPastTime } from "./samples";
@@ -36,6 +42,16 @@ test("a filter shows its count and has its own URL", async ({ page, desk, operat
   await page.reload();
 
   await expect(desk.getRows()).toHaveText([/Oslo/]);
+});
+
+test("the list follows the open delivery when its driver starts", async ({ desk, server, operator }) => {
+  const delivery = await createTestDelivery(operator);
+  await desk.openPath(`/deliveries/${delivery.id}?view=not_started`);
+  await expect(desk.getRows()).toContainText("No driver");
+
+  await startTestDelivery(await createTestDriver(server.url), delivery);
+
+  await expect(desk.getRows()).toContainText("In transit");
 });
 
 test("search ignores case and accents", async ({ page, desk, startTrip }) => {

@@ -1,5 +1,5 @@
-import { sendTestFixes } from "@/tests/support/api";
 import { createTrip } from "@/tests/browser/desk/samples";
+import { sendTestFixes } from "@/tests/support/api";
 
 import { describeEachVariant, expect, test } from "./fixtures";
 import { findDelivery, seedFleet } from "./fleet";

@@ -1,7 +1,7 @@
 import { cancelDelivery } from "@/common/api";
 import { renderSamplePhoto } from "@/dev/seed/render-photo";
-import { createTrip, sendDriverMessage } from "@/tests/browser/desk/samples";
-import { createTestDelivery, setTestStatus } from "@/tests/support/api";
+import { createTrip, getPastTime, sendDriverMessage } from "@/tests/browser/desk/samples";
+import { createTestDelivery, sendTestFixes, setTestStatus } from "@/tests/support/api";
 
 import { describeEachVariant, expect, test } from "./fixtures";
 
@@ -45,6 +45,20 @@ describeEachVariant(() => {
     await captureRequestStates("detail", deliveryPath, deliveryPath);
     await captureRequestStates("problems", "/problems", "/problems");
     await captureRequestStates("team", "/team", "/users");
+  });
+
+  test("a track with a gap", async ({ page, desk, server, operator, captureView }) => {
+    const { driver, delivery } = await createTrip(server, operator, { title: "Berlin → Hannover" });
+    const fixes = [100, 98, 96, 94, 92, 90, 10, 8, 6, 4, 2, 0].map((ageMinutes) => ({
+      lat: 52.2 + ageMinutes / 800,
+      lon: 11.2 + ageMinutes / 55,
+      heading: 262,
+      at: getPastTime(ageMinutes),
+    }));
+    await sendTestFixes(driver, delivery.id, fixes);
+    await desk.openPath(`/deliveries/${delivery.id}`);
+    await expect(page.locator(".maplibregl-marker")).toBeVisible();
+    await captureView("detail-track-gap");
   });
 
   test("long text and a lost connection", async ({

@@ -54,9 +54,15 @@ export function DeliveryActions({ delivery, onShowCode }: DeliveryActionsProps):
         onClick: () => saveReport.mutate(),
       };
     }
-    if (getAllowedStatuses(delivery.status).length === 0)
-      return { children: t("detail.showCode"), icon: MdQrCode2, onClick: onShowCode };
-    return { children: t("status.title"), onClick: () => setOpenDialog("status") };
+    if (getAllowedStatuses(delivery.status).length > 0) {
+      return { children: t("status.title"), onClick: () => setOpenDialog("status") };
+    }
+    if (!delivery.driver) return { children: t("detail.showCode"), icon: MdQrCode2, onClick: onShowCode };
+    return {
+      children: t("action.edit"),
+      icon: MdEdit,
+      onClick: () => navigate(getDeliveryPath(delivery.id, "edit")),
+    };
   }
 
   return (

@@ -1,7 +1,9 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { MdAdd, MdLocalShipping, MdSearchOff } from "react-icons/md";
 
+import { isEnRoute } from "@/common/delivery/status";
 import { mergeClasses } from "@/common/presentation/merge-classes";
+import { useDelivery } from "@/desk/src/api/delivery-queries";
 import { useDeliveryList, useFleetCounts } from "@/desk/src/api/fleet-queries";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
 import { Button, ButtonLink } from "@/desk/src/ui/button";
@@ -15,6 +17,7 @@ import { useDeliveryFilter } from "./use-delivery-filter";
 export function DeliveryListPanel({ selectedDeliveryId }: { selectedDeliveryId?: string }): ReactElement {
   const { t } = useLocalization();
   const [filter] = useDeliveryFilter();
+  useActiveViewOnStart(selectedDeliveryId);
   const listQuery = useDeliveryList(filter);
   const { data: counts } = useFleetCounts(filter.query);
   const canLoadMore = listQuery.hasNextPage && !listQuery.isFetching && !listQuery.isError;
@@ -42,6 +45,19 @@ export function DeliveryListPanel({ selectedDeliveryId }: { selectedDeliveryId?:
       </QueryContent>
     </section>
   );
+}
+
+/** Leaves the "Not started" view when the open delivery starts, so that its row stays in the list. */
+function useActiveViewOnStart(deliveryId: string | undefined): void {
+  const [{ view, query }, setFilter] = useDeliveryFilter();
+  const status = useDelivery(deliveryId).data?.status;
+  const isActive = status !== undefined && isEnRoute(status);
+  const showActiveView = useEffectEvent(() => {
+    if (view === "not_started") setFilter({ view: "active", query });
+  });
+  useEffect(() => {
+    if (isActive) showActiveView();
+  }, [isActive]);
 }
 
 function EmptyList(): ReactElement {

@@ -37,6 +37,9 @@ export function DeliveryList({
     overscan: 6,
   });
   const virtualItems = virtualizer.getVirtualItems();
+  // One row is a tab stop, so that Tab leaves a long list; the arrow keys move within it.
+  const selectedItem = virtualItems.find(({ key }) => key === selectedDeliveryId);
+  const tabStopIndex = selectedItem?.index ?? virtualizer.range?.startIndex;
   const isEndRendered = virtualItems.at(-1)?.index === rows.length - 1;
 
   useEffect(() => {
@@ -59,7 +62,11 @@ export function DeliveryList({
               style={{ top: start }}
             >
               {startsGroup && <GroupHeading needsAttention={delivery.needsAttention} counts={counts} />}
-              <DeliveryRow delivery={delivery} isSelected={delivery.id === selectedDeliveryId} />
+              <DeliveryRow
+                delivery={delivery}
+                isSelected={delivery.id === selectedDeliveryId}
+                isTabStop={index === tabStopIndex}
+              />
             </li>
           );
         })}

@@ -12,13 +12,13 @@ import { useNow } from "@/desk/src/live/use-now";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
 import { StatusBadge } from "@/desk/src/ui/badge";
 
-export function DeliveryRow({
-  delivery,
-  isSelected,
-}: {
+interface DeliveryRowProps {
   delivery: DeliveryListItem;
   isSelected: boolean;
-}): ReactElement {
+  isTabStop: boolean;
+}
+
+export function DeliveryRow({ delivery, isSelected, isTabStop }: DeliveryRowProps): ReactElement {
   const localization = useLocalization();
   const nowMs = useNow();
   const getDeliveryPath = useDeliveryPath();
@@ -31,6 +31,7 @@ export function DeliveryRow({
         hasUnreadMessages && delivery.openProblems.length === 0 ? "chat" : undefined,
       )}
       aria-current={isSelected}
+      tabIndex={isTabStop ? 0 : -1}
       className={mergeClasses(
         "block space-y-0.5 border-b px-4 py-2.5 -outline-offset-2 transition-colors",
         isSelected ? "bg-brand/7 shadow-[inset_3px_0_0] shadow-brand" : "hover:bg-fill/40",

@@ -43,7 +43,7 @@ function testRefusal(title: string, expectRefusal: () => Promise<void>): void {
     async () => {
       await Promise.all(Array.from({ length: CLIENT_COUNT }, expectRefusal));
 
-      expect(await truck.sendFixes(truck.generateFixes(1))).toMatchObject({ storedCount: 1 });
+      expect(await truck.sendBatch(truck.generateBatch(1))).toMatchObject({ storedCount: 1 });
     },
     REFUSAL_TIMEOUT_MS,
   );

@@ -75,9 +75,9 @@ export class FleetTraffic {
       truck.openSocket(({ message }) => message && log.receivedMessageIds.push(message.clientId)).close,
     );
     for (let round = 0; round < MAX_ROUND_COUNT && !this.isStopped; round++) {
-      const fixes = truck.generateFixes(BATCH_SIZE);
-      await this.sendRequest(() => truck.sendFixes(fixes));
-      log.acknowledgedFixIds.push(...fixes.map((fix) => fix.clientId));
+      const batch = truck.generateBatch(BATCH_SIZE);
+      await this.sendRequest(() => truck.sendBatch(batch));
+      log.acknowledgedFixIds.push(...batch.fixes.map((fix) => fix.clientId));
 
       const message = { clientId: randomUUID(), text: `Round ${round}` };
       await this.sendRequest(() => truck.client.postJson(`${truck.deliveryPath}/messages`, message));

@@ -29,11 +29,14 @@ export class LoadClient {
     return JSON.parse(String(await this.sendRequest({ method: "GET", path })));
   }
 
+  /** A Buffer is taken to be JSON that is already encoded. */
   async postJson<Result>(path: string, value: object): Promise<Result> {
-    const options = { method: "POST", path, body: JSON.stringify(value) } as const;
-    return JSON.parse(
-      String(await this.sendRequest(options, { "content-type": "application/json" })) || "null",
+    const body = Buffer.isBuffer(value) ? value : JSON.stringify(value);
+    const response = await this.sendRequest(
+      { method: "POST", path, body },
+      { "content-type": "application/json" },
     );
+    return JSON.parse(String(response));
   }
 
   async uploadPhoto(deliveryId: string, clientId: string, file: Blob): Promise<Photo> {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { DeliveryEvent, FixBatchResult, PositionFix } from "@/common/api";
+import type { DeliveryEvent, FixBatch, FixBatchResult, PositionFix } from "@/common/api";
 import { offsetPosition } from "@/dev/simulator/generate-trace";
 import { type LatLon, roundToDecimals } from "@/lib/geo/geometry";
 
@@ -10,6 +10,10 @@ export interface TruckState extends LatLon {
   deliveryId: string;
   heading: number;
   at: Date;
+}
+
+interface GeneratedBatch extends FixBatch {
+  fixes: PositionFix[];
 }
 
 const FIX_DISTANCE_M = 215;
@@ -30,13 +34,16 @@ export class Truck {
   }
 
   /** Continues the drive. The fixes are spread over the time since the previous one, at least 1 ms apart. */
-  generateFixes(fixCount: number): PositionFix[] {
+  generateBatch(fixCount: number): GeneratedBatch {
     const intervalMs = Math.max(1, (Date.now() - this.state.at.getTime()) / fixCount);
-    return Array.from({ length: fixCount }, () => this.generateFix(intervalMs));
+    return {
+      fixes: Array.from({ length: fixCount }, () => this.generateFix(intervalMs)),
+      device: DEVICE_REPORT,
+    };
   }
 
-  sendFixes(fixes: PositionFix[]): Promise<FixBatchResult> {
-    return this.client.postJson(`${this.deliveryPath}/fixes`, { fixes, device: DEVICE_REPORT });
+  sendBatch(batch: GeneratedBatch | Buffer): Promise<FixBatchResult> {
+    return this.client.postJson(`${this.deliveryPath}/fixes`, batch);
   }
 
   openSocket(onEvent: (event: DeliveryEvent) => void): RoomSocket {

@@ -97,6 +97,7 @@ export default function createAppConfig(): ExpoConfig {
       // Changes to a native file apply in reverse plugin order, so this one stays first.
       "./plugins/without-unused-capabilities",
       "./plugins/with-backup-exclusion",
+      "./plugins/with-release-source-map",
       ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
       ["expo-dev-client", { addGeneratedScheme: false }],
       ["expo-image-picker", { microphonePermission: false }],

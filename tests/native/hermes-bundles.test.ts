@@ -8,6 +8,7 @@ const HERMES_MAGIC_NUMBER = "c61fbc03c103191f";
 
 const outputDirectory = createTemporaryDirectory();
 
+// As in a release build, --source-maps moves the debug information out of the bytecode.
 beforeAll(
   () =>
     runExpoForRelease([

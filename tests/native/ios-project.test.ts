@@ -54,6 +54,12 @@ it("keeps queued data out of backups", async () => {
   expect(await project.readText("Kilopost/AppDelegate.swift")).toContain("isExcludedFromBackup = true");
 });
 
+it("writes a release's source map to a file", async () => {
+  expect(await project.readText("Kilopost.xcodeproj/project.pbxproj")).toContain(
+    'SOURCEMAP_FILE = "$(PROJECT_DIR)/main.jsbundle.map"',
+  );
+});
+
 it("passes the iOS Maps key to Google's library", async () => {
   expect(await project.readText("Kilopost/AppDelegate.swift")).toContain('provideAPIKey("ios-maps-key")');
 });

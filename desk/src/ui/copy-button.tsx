@@ -19,7 +19,7 @@ export function CopyButton({ text, ...props }: { text: string } & ButtonProps): 
   }, [isSuccess, reset]);
 
   return (
-    <Button icon={isSuccess ? MdCheck : MdContentCopy} aria-live="polite" onClick={() => mutate()} {...props}>
+    <Button icon={isSuccess ? MdCheck : MdContentCopy} onClick={() => mutate()} {...props}>
       {isSuccess ? t("action.copied") : t("action.copy")}
     </Button>
   );

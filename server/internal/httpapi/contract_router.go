@@ -24,7 +24,7 @@ var fiberParameterPattern = regexp.MustCompile(`:(\w+)`)
 type contractRouter struct {
 	fiber.Router
 	contract   *openapi3.T
-	accounts   *account.Service
+	handlers   *Handlers
 	bodyBudget *bodyBudget
 }
 
@@ -50,7 +50,7 @@ func (r contractRouter) Delete(path string, handler any, _ ...any) fiber.Router 
 
 func (r contractRouter) addOperation(method, path string, handler any) fiber.Router {
 	operation := r.contract.Paths.Value(fiberParameterPattern.ReplaceAllString(path, "{$1}")).GetOperation(method)
-	guard := operationGuard{operation: operation, accounts: r.accounts, bodyBudget: r.bodyBudget}
+	guard := operationGuard{operation: operation, handlers: r.handlers, bodyBudget: r.bodyBudget}
 	return r.Add([]string{method}, path, guard.enforceContract, handler)
 }
 
@@ -68,23 +68,25 @@ func getRequiredRole(operation *openapi3.Operation) apitypes.Role {
 // operationGuard enforces the security, role, size limit and schemas of one operation.
 type operationGuard struct {
 	operation  *openapi3.Operation
-	accounts   *account.Service
+	handlers   *Handlers
 	bodyBudget *bodyBudget
 }
 
 func (g operationGuard) enforceContract(c fiber.Ctx) error {
 	ctx := context.WithValue(c.Context(), clientIPKey{}, c.IP())
 	if !isPublicOperation(g.operation) {
-		principal, err := g.authorizeCaller(ctx, c.Get(fiber.HeaderAuthorization))
+		principal, err := g.authorizeCaller(c)
 		if err != nil {
 			return err
 		}
 		ctx = context.WithValue(ctx, principalKey{}, principal)
 	}
 	// The generated binding checks the path parameters.
-	if err := validation.ValidateQuery(ctx, string(c.Request().URI().QueryString()), g.operation.Parameters); err != nil {
+	query, err := validation.NormalizeQuery(ctx, string(c.Request().URI().QueryString()), g.operation.Parameters)
+	if err != nil {
 		return err
 	}
+	c.Request().URI().SetQueryString(query)
 	if byteCount := countBudgetedBytes(c, g.operation.OperationID); byteCount > 0 {
 		release, err := g.bodyBudget.reserveBytes(ctx, getPrincipal(ctx).UserID, int64(byteCount))
 		if err != nil {
@@ -102,20 +104,23 @@ func (g operationGuard) enforceContract(c fiber.Ctx) error {
 	return c.Next()
 }
 
-func (g operationGuard) authorizeCaller(ctx context.Context, authorization string) (account.Principal, error) {
-	scheme, accessToken, _ := strings.Cut(authorization, " ")
+func (g operationGuard) authorizeCaller(c fiber.Ctx) (account.Principal, error) {
+	scheme, accessToken, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
 	if !strings.EqualFold(scheme, "Bearer") {
 		return account.Principal{}, apperror.New(apitypes.ErrorCodeUnauthorized, "Authorization has no Bearer token")
 	}
-	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
+	ctx, cancel := context.WithTimeout(c.Context(), handlerTimeout)
 	defer cancel()
-	principal, err := g.accounts.Authenticate(ctx, accessToken)
+	principal, err := g.handlers.Accounts.Authenticate(ctx, accessToken)
 	if err != nil {
 		return account.Principal{}, err
 	}
 	if role := getRequiredRole(g.operation); role != "" && role != principal.Role {
 		return account.Principal{}, apperror.New(apitypes.ErrorCodeForbidden,
 			"%s requires role %s; the caller has role %s", g.operation.OperationID, role, principal.Role)
+	}
+	if g.operation.OperationID == "uploadPhoto" {
+		return principal, g.handlers.authorizeUpload(ctx, principal, c.Params("id"))
 	}
 	return principal, nil
 }
@@ -139,7 +144,11 @@ func (g operationGuard) validateBody(c fiber.Ctx) error {
 	if g.operation.OperationID == "sendFixes" {
 		return validation.ValidateJSONText(body)
 	}
-	value, err := validation.ValidateJSON(body, mediaType.Schema.Value)
+	validateJSON := validation.ValidateJSON
+	if c.Method() == fiber.MethodPatch {
+		validateJSON = validation.ValidatePatchJSON
+	}
+	value, err := validateJSON(body, mediaType.Schema.Value)
 	if err != nil {
 		return err
 	}

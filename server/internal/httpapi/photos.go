@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/photo"
@@ -16,10 +17,17 @@ import (
 
 const photoCacheControl = "private, max-age=86400, immutable"
 
-func (h *Handlers) UploadPhoto(ctx context.Context, request UploadPhotoRequestObject) (UploadPhotoResponseObject, error) {
-	if err := h.Deliveries.AuthorizeUpload(ctx, getPrincipal(ctx), request.ID); err != nil {
-		return nil, err
+// authorizeUpload runs in the operationGuard, before the body is read. Anyone can register as a driver, and could
+// otherwise exhaust the bodyBudget with stalled uploads.
+func (h *Handlers) authorizeUpload(ctx context.Context, principal account.Principal, rawDeliveryID string) error {
+	deliveryID, err := uuid.Parse(rawDeliveryID)
+	if err != nil {
+		return apperror.New(apitypes.ErrorCodeInvalidRequest, "id %q is not a UUID", rawDeliveryID).WithField("id")
 	}
+	return h.Deliveries.AuthorizeUpload(ctx, principal, deliveryID)
+}
+
+func (h *Handlers) UploadPhoto(ctx context.Context, request UploadPhotoRequestObject) (UploadPhotoResponseObject, error) {
 	parts, err := readFormParts(request.Body)
 	if err != nil {
 		return nil, apperror.New(apitypes.ErrorCodeInvalidRequest, "body is not a multipart form: %v", err)

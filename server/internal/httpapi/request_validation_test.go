@@ -70,6 +70,53 @@ func TestMemberNameInAnotherCaseDoesNotBypassValidation(t *testing.T) {
 	assert.Equal(t, apitypes.LanguageEn, apitest.Decode[apitypes.User](t, response).Language)
 }
 
+func TestFixBatchIgnoresAMemberNameInAnotherCase(t *testing.T) {
+	t.Parallel()
+	trip := apitest.NewServer(t).MustStartDelivery(t)
+
+	apitest.RequireSuccess(t, trip.Driver.Post(t, trip.Path+"/fixes", newRawJSON(`{"fixes": [{"Heading": "north"}]}`)))
+}
+
+func TestFixBatchThatViolatesItsSchemaIsRefused(t *testing.T) {
+	t.Parallel()
+	trip := apitest.NewServer(t).MustStartDelivery(t)
+
+	for _, body := range []string{
+		`null`, `[]`, `{}`, `{"FIXES": []}`, `{"fixes": []} trailing`, `{"fixes": [7]}`,
+		`{"fixes": [{"lat": "52"}]}`, `{"fixes": [], "device": {"charging": 1}}`,
+	} {
+		apitest.RequireError(t, trip.Driver.Post(t, trip.Path+"/fixes", newRawJSON(body)), apitypes.ErrorCodeInvalidRequest)
+	}
+}
+
+func TestNullMemberCountsAsOmitted(t *testing.T) {
+	t.Parallel()
+	operator := apitest.NewServer(t).MustCreateOperator(t)
+
+	response := operator.Post(t, "/deliveries", newRawJSON(`{"title": "Steel", "checklist": null, "routeLine": null,
+		"points": [{"name": "Dock", "type": "task", "lat": 52, "lon": 21, "radiusM": null}]}`))
+
+	assert.Equal(t, 200, apitest.Decode[apitypes.Delivery](t, response).Points[0].RadiusM)
+}
+
+func TestPatchRefusesANullMember(t *testing.T) {
+	t.Parallel()
+	driver := apitest.NewServer(t).MustCreateDriver(t)
+
+	response := driver.Patch(t, "/me", newRawJSON(`{"phone": null}`))
+
+	assert.Equal(t, new("/phone"), apitest.RequireError(t, response, apitypes.ErrorCodeInvalidRequest).Field)
+}
+
+func TestEmptyQueryParameterCountsAsOmitted(t *testing.T) {
+	t.Parallel()
+	trip := apitest.NewServer(t).MustCreateDelivery(t)
+
+	response := trip.Operator.Get(t, "/deliveries?query&status=&cursor=&limit=")
+
+	assert.Len(t, apitest.Decode[apitypes.DeliveryListPage](t, response).Items, 1)
+}
+
 func TestSchemaViolationNamesItsField(t *testing.T) {
 	t.Parallel()
 	driver := apitest.NewServer(t).MustCreateDriver(t)

@@ -8,6 +8,8 @@ import (
 	"strings"
 	"time"
 
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/compress"
 	"github.com/gofiber/fiber/v3/middleware/cors"
@@ -48,6 +50,7 @@ func NewServer(handlers *Handlers, logger *slog.Logger, registry prometheus.Regi
 		Immutable:     true,
 		CaseSensitive: true,
 		ErrorHandler:  writeError,
+		JSONDecoder:   decodeJSON,
 
 		ReadTimeout:    readTimeout,
 		WriteTimeout:   transferTimeout,
@@ -78,7 +81,7 @@ func NewServer(handlers *Handlers, logger *slog.Logger, registry prometheus.Regi
 	app.Get("/ws", handlers.Hub.NewHandler())
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed, Next: isPDFRequest}))
 
-	router := contractRouter{Router: app, contract: contract, accounts: handlers.Accounts, bodyBudget: newBodyBudget()}
+	router := contractRouter{Router: app, contract: contract, handlers: handlers, bodyBudget: newBodyBudget()}
 	RegisterHandlers(router, NewStrictHandler(handlers, nil))
 	return &Server{app: app, logger: logger}, mountDesk(app, handlers.Config)
 }
@@ -96,6 +99,11 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 		s.logger.Warn("shutdown left connections open", "error", err)
 	}
 	return nil
+}
+
+// decodeJSON matches member names case-sensitively, as the contract's validator does and encoding/json does not.
+func decodeJSON(body []byte, target any) error {
+	return json.Unmarshal(body, target, jsontext.AllowDuplicateNames(true), jsontext.AllowInvalidUTF8(true))
 }
 
 // isPDFRequest exempts reports from compression, because their content is already compressed.

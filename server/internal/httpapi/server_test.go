@@ -59,6 +59,16 @@ func TestInterruptedBodyGetsAStatusThatClientsRetry(t *testing.T) {
 	}
 }
 
+func TestUploadToAnotherDriversDeliveryIsRefusedBeforeItIsBuffered(t *testing.T) {
+	t.Parallel()
+	trip := apitest.NewServer(t).MustStartDelivery(t)
+	request := fmt.Sprintf("POST %s/photos HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer %s\r\n"+
+		"Content-Type: multipart/form-data; boundary=part\r\nContent-Length: 5000000\r\n\r\n%s",
+		trip.Path, trip.Server.MustCreateDriver(t).GetAccessToken(t), strings.Repeat(" ", 20_000))
+
+	assert.Equal(t, http.StatusNotFound, sendRawRequest(t, trip.Server, request))
+}
+
 func TestMalformedHTTPGets400(t *testing.T) {
 	t.Parallel()
 

@@ -7,8 +7,10 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"maps"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -37,17 +39,27 @@ var schemaOptions = []openapi3.SchemaValidationOption{
 	}),
 }
 
-// ValidateQuery checks rawQuery against the query parameters among parameters.
-func ValidateQuery(ctx context.Context, rawQuery string, parameters openapi3.Parameters) error {
+// NormalizeQuery returns rawQuery without its empty parameters, after checking it against parameters.
+func NormalizeQuery(ctx context.Context, rawQuery string, parameters openapi3.Parameters) (string, error) {
 	if text, err := url.QueryUnescape(rawQuery); err != nil || !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
-		return newInvalidRequestError("query string is not percent-encoded UTF-8 without U+0000")
+		return "", newInvalidRequestError("query string is not percent-encoded UTF-8 without U+0000")
 	}
+	query, err := url.ParseQuery(rawQuery)
+	if err != nil {
+		return "", newInvalidRequestError("query string is malformed: %v", err)
+	}
+	maps.DeleteFunc(query, func(_ string, values []string) bool { return slices.Equal(values, []string{""}) })
+	normalized := query.Encode()
+	return normalized, validateQuery(ctx, normalized, parameters)
+}
+
+func validateQuery(ctx context.Context, query string, parameters openapi3.Parameters) error {
 	for _, parameter := range parameters {
 		if parameter.Value.In != openapi3.ParameterInQuery {
 			continue
 		}
 		input := &openapi3filter.RequestValidationInput{
-			Request: &http.Request{URL: &url.URL{RawQuery: rawQuery}},
+			Request: &http.Request{URL: &url.URL{RawQuery: query}},
 			Options: &openapi3filter.Options{SchemaValidationOptions: schemaOptions},
 		}
 		if err := openapi3filter.ValidateParameter(ctx, input, parameter.Value); err != nil {
@@ -57,8 +69,27 @@ func ValidateQuery(ctx context.Context, rawQuery string, parameters openapi3.Par
 	return nil
 }
 
-// ValidateJSON checks body against schema, and returns the decoded value.
+// ValidateJSON checks body against schema, and returns the decoded value. A null member counts as omitted.
 func ValidateJSON(body []byte, schema *openapi3.Schema) (any, error) {
+	value, err := parseJSON(body)
+	if err != nil {
+		return nil, err
+	}
+	deleteNullMembers(value)
+	return value, validateValue(value, schema)
+}
+
+// ValidatePatchJSON is ValidateJSON for a partial update. There a null could mean "keep" or "remove", so it is
+// refused unless schema allows it.
+func ValidatePatchJSON(body []byte, schema *openapi3.Schema) (any, error) {
+	value, err := parseJSON(body)
+	if err != nil {
+		return nil, err
+	}
+	return value, validateValue(value, schema)
+}
+
+func parseJSON(body []byte) (any, error) {
 	if err := ValidateJSONText(body); err != nil {
 		return nil, err
 	}
@@ -66,10 +97,30 @@ func ValidateJSON(body []byte, schema *openapi3.Schema) (any, error) {
 	if err := json.Unmarshal(body, &value); err != nil {
 		return nil, newInvalidRequestError("body is not JSON: %v", err)
 	}
-	if err := schema.VisitJSON(value, schemaOptions...); err != nil {
-		return nil, describeSchemaError(err)
-	}
 	return value, nil
+}
+
+func deleteNullMembers(value any) {
+	switch container := value.(type) {
+	case []any:
+		for _, item := range container {
+			deleteNullMembers(item)
+		}
+	case map[string]any:
+		for name, member := range container {
+			if member == nil {
+				delete(container, name)
+			}
+			deleteNullMembers(member)
+		}
+	}
+}
+
+func validateValue(value any, schema *openapi3.Schema) error {
+	if err := schema.VisitJSON(value, schemaOptions...); err != nil {
+		return describeSchemaError(err)
+	}
+	return nil
 }
 
 // ValidateJSONText refuses deep nesting before the parser allocates for it, and text that PostgreSQL cannot store.

@@ -24,10 +24,6 @@ UPDATE position_fixes AS fix SET segment_cm = corrected.segment_cm
 FROM unnest(?::uuid[], ?::integer[]) AS corrected (client_id, segment_cm)
 WHERE fix.delivery_id = ? AND fix.client_id = corrected.client_id`
 
-const deleteLaterFixesSQL = `
-WITH deleted AS (DELETE FROM position_fixes WHERE delivery_id = ? AND at > ? RETURNING segment_cm)
-SELECT coalesce(sum(segment_cm), 0) FROM deleted`
-
 // repairTrack brings the tracking state from before a batch up to date with its late or partly repeated fixes.
 func repairTrack(change *delivery.Change, inserted insertResult) error {
 	state := &change.Delivery.TrackingState
@@ -81,27 +77,4 @@ func reloadLastPosition(change *delivery.Change) error {
 		advanceState(&row.TrackingState, &fixes[index])
 	}
 	return nil
-}
-
-// trimTrack deletes the fixes dated after the end of the delivery or the assignment. They would have been skipped
-// had they arrived after that change, and the track must not depend on the order of arrival.
-func trimTrack(change *delivery.Change) error {
-	row := change.Delivery
-	endedAt := row.EndedAt
-	if endedAt == nil && row.DriverID == nil {
-		endedAt = &change.Now
-	}
-	if endedAt == nil || row.LastPositionAt == nil || !row.LastPositionAt.After(*endedAt) {
-		return nil
-	}
-	var deletedCm int64
-	if err := change.Tx.Raw(deleteLaterFixesSQL, row.ID, endedAt).Scan(&deletedCm).Error; err != nil {
-		return fmt.Errorf("delete fixes of delivery %s after %s: %w", row.ID, endedAt, err)
-	}
-	row.DistanceCm -= deletedCm
-	row.TrackVersion++
-	if err := reloadLastPosition(change); err != nil {
-		return err
-	}
-	return saveState(change)
 }

@@ -19,9 +19,8 @@ type Service struct {
 	problems   ProblemReviewer
 }
 
-// NewService returns a Service, and registers the hooks that handle fixes which overtook a status command.
+// NewService returns a Service, and registers the hook that ends a stop whose later fixes arrived before it.
 func NewService(db *gorm.DB, deliveries *delivery.Service, problems ProblemReviewer) *Service {
-	deliveries.AddTransitionHook(trimTrack)
 	deliveries.AddTransitionHook(resumeIfDriving)
 	return &Service{db: db, deliveries: deliveries, problems: problems}
 }

@@ -16,6 +16,9 @@ import (
 	"kilopost/server/internal/photo"
 )
 
+// maxOnlineCommandAge is the clock offset that the app leaves uncorrected. An older command was queued.
+const maxOnlineCommandAge = 2 * time.Minute
+
 type checklistItem struct {
 	ID            uuid.UUID
 	DeliveryID    uuid.UUID
@@ -56,7 +59,7 @@ func (s *Service) SetChecklistItem(
 }
 
 func (c *Change) applyChecklistCommand(item *checklistItem, input apitypes.ChecklistItemCommand) error {
-	if err := c.admitChecklistCommand(input); err != nil {
+	if err := c.admitChecklistCommand(*item, input); err != nil {
 		return err
 	}
 	if !input.Done {
@@ -71,9 +74,12 @@ func (c *Change) applyChecklistCommand(item *checklistItem, input apitypes.Check
 	return photo.Reference(c.Tx, c.Delivery.ID, input.PhotoURL)
 }
 
-// admitChecklistCommand lets a queued check and its photo arrive at any time. Anything else needs the current
-// driver, before Start.
-func (c *Change) admitChecklistCommand(input apitypes.ChecklistItemCommand) error {
+// admitChecklistCommand admits a queued check and its photo at any time, unless a relief driver has checked item
+// since. Any other command needs the current driver, before Start.
+func (c *Change) admitChecklistCommand(item checklistItem, input apitypes.ChecklistItemCommand) error {
+	if former := c.FormerAssignment; former != nil && isAfter(item.DoneAt, *former.EndedAt) {
+		return newAssignmentEndedError(former)
+	}
 	if input.Done && input.OccurredAt != nil {
 		return c.admitStateChange(input.OccurredAt)
 	}
@@ -117,11 +123,16 @@ func (c *Change) syncChecklistStatus(occurredAt time.Time) error {
 	return c.SetSystemStatus(status, occurredAt)
 }
 
-// waiveItemsAddedAfter sets CHECKLIST_DONE when every open item was added after a driver pressed Start at
-// startedAt. That phone was offline, and the truck has left.
-func (c *Change) waiveItemsAddedAfter(startedAt time.Time) error {
+// waiveUnreceivedItems sets CHECKLIST_DONE when the phone that started at startedAt can have received none of the
+// open items. A phone that had to queue its Start can have been offline since the join, and its truck has left.
+func (c *Change) waiveUnreceivedItems(startedAt time.Time) error {
+	var lastOnlineAt *time.Time
+	if c.Now.Sub(startedAt) <= maxOnlineCommandAge {
+		lastOnlineAt = &startedAt
+	}
 	joinedAt := c.Tx.Model(&Assignment{}).Select("max(joined_at)").Where("delivery_id = ?", c.Delivery.ID)
-	openItemCount, err := countOpenItems(c.Tx.Where("required_since <= GREATEST(?, (?))", startedAt, joinedAt), c.Delivery.ID)
+	receivedItems := c.Tx.Where("required_since <= GREATEST(?, (?))", lastOnlineAt, joinedAt)
+	openItemCount, err := countOpenItems(receivedItems, c.Delivery.ID)
 	if err != nil || openItemCount > 0 {
 		return err
 	}

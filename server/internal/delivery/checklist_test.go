@@ -54,15 +54,33 @@ func TestQueuedStartIgnoresAnItemAddedAfterIt(t *testing.T) {
 	t.Parallel()
 	trip := mustJoinWithChecklist(t, tyreItem)
 	startedAt := trip.AdvanceClock(time.Minute)
-	trip.AdvanceClock(time.Minute)
-	mustUpdate(t, trip, apitypes.DeliveryUpdate{
-		Checklist: &[]apitypes.ChecklistItemInput{{ID: &trip.Checklist[0].ID, Label: tyreItem.Label}, sealItem},
-	})
+	mustAddSealItem(t, trip)
 
-	apitest.RequireSuccess(t, setFirstItem(t, trip, apitypes.ChecklistItemCommand{Done: true, OccurredAt: &startedAt}))
-	trip.MustChangeStatus(t, trip.Driver, apitypes.DeliveryStatusInTransit, apitest.WithOccurredAt(startedAt))
+	apitest.RequireSuccess(t, checkFirstItemAndStart(t, trip, startedAt))
 
 	assert.Equal(t, &startedAt, trip.Reload(t).StartedAt)
+}
+
+func TestQueuedStartIgnoresAnItemAddedWhileThePhoneWasOffline(t *testing.T) {
+	t.Parallel()
+	trip := mustJoinWithChecklist(t, tyreItem)
+	mustAddSealItem(t, trip)
+	startedAt := trip.AdvanceClock(time.Minute)
+	trip.AdvanceClock(time.Hour)
+
+	apitest.RequireSuccess(t, checkFirstItemAndStart(t, trip, startedAt))
+
+	assert.Equal(t, &startedAt, trip.Reload(t).StartedAt)
+}
+
+func TestAddedItemBlocksTheStartOfAnOnlinePhone(t *testing.T) {
+	t.Parallel()
+	trip := mustJoinWithChecklist(t, tyreItem)
+	mustAddSealItem(t, trip)
+
+	response := checkFirstItemAndStart(t, trip, trip.AdvanceClock(time.Minute))
+
+	apitest.RequireError(t, response, apitypes.ErrorCodeChecklistIncomplete)
 }
 
 func TestNewPhotoRequirementReopensADoneItem(t *testing.T) {
@@ -115,4 +133,19 @@ func setFirstItem(t *testing.T, trip *apitest.Delivery, command apitypes.Checkli
 	t.Helper()
 	command.ClientID = uuid.New()
 	return trip.Driver.Post(t, trip.Path+"/checklist/"+trip.Checklist[0].ID.String(), command)
+}
+
+// mustAddSealItem advances the clock by a minute, and appends sealItem to a checklist that has only tyreItem.
+func mustAddSealItem(t *testing.T, trip *apitest.Delivery) {
+	t.Helper()
+	trip.AdvanceClock(time.Minute)
+	mustUpdate(t, trip, apitypes.DeliveryUpdate{
+		Checklist: &[]apitypes.ChecklistItemInput{{ID: &trip.Checklist[0].ID, Label: tyreItem.Label}, sealItem},
+	})
+}
+
+func checkFirstItemAndStart(t *testing.T, trip *apitest.Delivery, occurredAt time.Time) apitest.Response {
+	t.Helper()
+	apitest.RequireSuccess(t, setFirstItem(t, trip, apitypes.ChecklistItemCommand{Done: true, OccurredAt: &occurredAt}))
+	return trip.ChangeStatus(t, trip.Driver, apitypes.DeliveryStatusInTransit, apitest.WithOccurredAt(occurredAt))
 }

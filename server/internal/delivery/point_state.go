@@ -58,8 +58,44 @@ func (s *Service) runPointCommand(
 		if err := change.discardVisitAtStart(&point); err != nil {
 			return apitypes.Point{}, err
 		}
-		return point, change.savePoints([]apitypes.Point{previous}, []apitypes.Point{point})
+		return change.saveVisit(previous, point)
 	})
+}
+
+// saveVisit stores point, and returns it for the response. A former driver neither erases nor reads the times that
+// were recorded after their assignment.
+func (c *Change) saveVisit(previous, point apitypes.Point) (apitypes.Point, error) {
+	response := point
+	if former := c.FormerAssignment; former != nil {
+		response = truncateVisit(point, *former.EndedAt)
+		erasesArrival := point.ArrivedAt == nil && isAfter(previous.ArrivedAt, *former.EndedAt)
+		erasesCompletion := point.DoneAt == nil && isAfter(previous.DoneAt, *former.EndedAt)
+		if erasesArrival || erasesCompletion {
+			return response, nil
+		}
+	}
+	return response, c.savePoints([]apitypes.Point{previous}, []apitypes.Point{point})
+}
+
+// truncateVisit returns point with the times and the state that it had at cutoff.
+func truncateVisit(point apitypes.Point, cutoff time.Time) apitypes.Point {
+	if isAfter(point.DepartedAt, cutoff) {
+		point.DepartedAt = nil
+	}
+	if isAfter(point.DoneAt, cutoff) {
+		point.DoneAt, point.State = nil, apitypes.PointStateArrived
+	}
+	if isAfter(point.ArrivedAt, cutoff) {
+		point.ArrivedAt = nil
+	}
+	if point.ArrivedAt == nil && point.DoneAt == nil {
+		point.State = apitypes.PointStatePending
+	}
+	return point
+}
+
+func isAfter(optionalTime *time.Time, cutoff time.Time) bool {
+	return optionalTime != nil && optionalTime.After(cutoff)
 }
 
 // discardVisitAtStart returns a task to pending when the truck has left it only because the trip started there,
@@ -91,12 +127,12 @@ func setState(point *apitypes.Point, state apitypes.PointState, at time.Time) {
 	}
 }
 
-// recordEntry applies a geofence entry. A done point stays done; it gets the time of an earlier arrival that was
-// still queued on the phone when an operator completed it.
+// recordEntry applies a geofence entry. A point that another user has already reached or completed keeps its state,
+// and gets the time of an earlier entry that was still queued on the phone.
 func recordEntry(point *apitypes.Point, at time.Time) {
 	if point.State == apitypes.PointStatePending {
 		setState(point, apitypes.PointStateArrived, at)
-	} else if point.ArrivedAt == nil && at.Before(*point.DoneAt) {
+	} else if at.Before(*cmp.Or(point.ArrivedAt, point.DoneAt)) {
 		point.ArrivedAt = &at
 	}
 }

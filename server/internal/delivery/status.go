@@ -35,7 +35,7 @@ func (s *Service) ChangeStatus(
 		row := change.Delivery
 		isDriverStart := row.hasDriver(principal.UserID) && input.To == apitypes.DeliveryStatusInTransit
 		if isDriverStart && row.Status == apitypes.DeliveryStatusAssigned {
-			if err := change.waiveItemsAddedAfter(change.ResolveTime(input.OccurredAt)); err != nil {
+			if err := change.waiveUnreceivedItems(change.ResolveTime(input.OccurredAt)); err != nil {
 				return apitypes.StatusChange{}, err
 			}
 		}

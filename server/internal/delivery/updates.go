@@ -34,7 +34,19 @@ func (s *Service) ListUpdates(
 	// The row that granted access also ends the page, so a driver who is being released reads no later event.
 	lastSequence := min(since+updatePageSize, row.EventSequence)
 	events, err := s.ListEvents(ctx, EventRange{DeliveryID: deliveryID, FirstSequence: since + 1, LastSequence: lastSequence})
+	if !principal.IsOperator() {
+		removeOtherDriversPhones(events, principal.UserID)
+	}
 	return apitypes.DeliveryUpdates{Events: events, NextCursor: lastSequence, HasMore: lastSequence < row.EventSequence}, err
+}
+
+// removeOtherDriversPhones redacts the headers from before a driver change, which have the former driver's contact.
+func removeOtherDriversPhones(events []apitypes.DeliveryEvent, driverID uuid.UUID) {
+	for _, event := range events {
+		if header := event.Delivery; header != nil && header.Driver != nil && header.Driver.ID != driverID {
+			header.Driver.Phone = nil
+		}
+	}
 }
 
 // ListEvents returns the events of ranges, in that order. It checks no access.

@@ -8,7 +8,7 @@ import { describePunctuality } from "@/common/presentation/describe-point";
 import { Text } from "@/components/ui/text";
 import { useNowMs } from "@/hooks/use-now";
 import { useFormatContext } from "@/hooks/use-settings";
-import { useArrivalState } from "@/hooks/use-trip";
+import { useArrivalState, useTrackingHealth } from "@/hooks/use-trip";
 
 /** The estimate beside Trip's distance, or the reason why a stale position gives none. */
 export function ArrivalTime({ arrival }: { arrival: PointArrival | null }): ReactElement | null {
@@ -44,11 +44,12 @@ export function ArrivalLine({ arrival }: { arrival: PointArrival }): ReactElemen
 }
 
 export function StalePositionNote({ className }: { className?: string }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["app", "common"]);
+  const { cause } = useTrackingHealth();
   if (useArrivalState() !== "stale_position") return null;
   return (
     <Text variant="caption" numberOfLines={3} className={className}>
-      {t("arrival.unavailable.stale_position")}
+      {t(cause === "no_connection" ? "offline.noArrivalTime" : "common:arrival.unavailable.stale_position")}
     </Text>
   );
 }

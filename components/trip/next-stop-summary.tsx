@@ -42,6 +42,11 @@ export function NextStopSummary({ deliveryTitle, progress }: NextStopSummaryProp
             t("trip.nextStop"),
             t("general.step", { step: nextStopNumber, total: stopCount }),
           )}
+          qualifier={
+            nextStop.distanceKm !== null && !nextStop.isAlongRoute && !isAtPoint(nextStop.point)
+              ? t("tasks.straightLine")
+              : undefined
+          }
           title={nextStop.point.name}
           detail={joinDetails(borderText, nextStop.point.note)}
         >
@@ -71,16 +76,19 @@ function isAtPoint(point: Point): boolean {
 
 interface SummaryLayoutProps extends PropsWithChildren {
   overline: string;
+  /** Says how the figure below it was measured. */
+  qualifier?: string;
   title: string;
   detail: string;
 }
 
-function SummaryLayout({ overline, title, detail, children }: SummaryLayoutProps): ReactElement {
+function SummaryLayout({ overline, qualifier, title, detail, children }: SummaryLayoutProps): ReactElement {
   return (
     <View>
-      <Text variant="overline" numberOfLines={1}>
-        {overline}
-      </Text>
+      <View className="flex-row flex-wrap gap-x-1.5">
+        <Text variant="overline">{overline}</Text>
+        {qualifier ? <Text variant="caption">({qualifier})</Text> : null}
+      </View>
       <View className="min-h-[62px] flex-row flex-wrap content-center items-center justify-between gap-x-3">
         {children}
       </View>
@@ -107,10 +115,7 @@ function ApproachFigure({ stop }: { stop: PointProgress }): ReactElement {
   }
   return (
     <>
-      <DistanceFigure
-        distanceKm={stop.distanceKm}
-        qualifier={stop.isAlongRoute ? null : t("tasks.straightLine")}
-      />
+      <DistanceFigure distanceKm={stop.distanceKm} />
       <ArrivalTime arrival={stop.arrival} />
     </>
   );
@@ -127,7 +132,7 @@ function ArrivedFigure({ point }: { point: Point }): ReactElement {
       <Button
         label={t("tasks.markDone")}
         icon="check"
-        className="px-3"
+        className="my-1 px-3"
         variant="secondary"
         isCompact
         onPress={() => markDone(point)}
@@ -136,29 +141,16 @@ function ArrivedFigure({ point }: { point: Point }): ReactElement {
   );
 }
 
-function DistanceFigure({
-  distanceKm,
-  qualifier,
-}: {
-  distanceKm: number;
-  qualifier?: string | null;
-}): ReactElement {
+function DistanceFigure({ distanceKm }: { distanceKm: number }): ReactElement {
   const { value, unit } = formatDistanceParts(useFormatContext(), distanceKm);
   return (
-    <View
-      accessible
-      aria-label={joinDetails(`${value} ${unit}`, qualifier)}
-      className="flex-row items-end gap-1.5"
-    >
+    <View accessible aria-label={`${value} ${unit}`} className="flex-row items-end gap-1.5">
       <Text variant="distance" isNumeric>
         {value}
       </Text>
-      <View className="pb-1">
-        {qualifier ? <Text variant="caption">{qualifier}</Text> : null}
-        <Text variant="heading" tone="textSecondary">
-          {unit}
-        </Text>
-      </View>
+      <Text variant="heading" tone="textSecondary" className="pb-1">
+        {unit}
+      </Text>
     </View>
   );
 }

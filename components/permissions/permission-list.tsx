@@ -30,7 +30,6 @@ const PERMISSION_ITEMS: readonly PermissionItem[] = [
 
 /** The permission that blocks tracking comes first, then the other missing ones, then the granted ones. */
 export function PermissionList(): ReactElement {
-  const { t } = useTranslation("app");
   const { grants, missingLocationPermission } = usePermissions();
   const isUnplugged = useIsUnplugged();
   const { requestPermission, disclosureSheet } = usePermissionRequest();
@@ -38,6 +37,7 @@ export function PermissionList(): ReactElement {
   const otherItems = PERMISSION_ITEMS.filter((item) => item !== blockingItem).sort(
     (first, second) => Number(grants[first.kind]) - Number(grants[second.kind]),
   );
+  const isPowerFirst = isUnplugged && !blockingItem;
 
   return (
     <>
@@ -46,6 +46,7 @@ export function PermissionList(): ReactElement {
           <PermissionRow item={blockingItem} isGranted={false} isBlocking onFix={requestPermission} />
         </Card>
       )}
+      {isPowerFirst && <PowerAdvice isUnplugged />}
       <ListGroup>
         {otherItems.map((item) => (
           <PermissionRow
@@ -56,14 +57,7 @@ export function PermissionList(): ReactElement {
           />
         ))}
       </ListGroup>
-      <ListGroup>
-        <ListRow
-          appearance={{ icon: "power", tone: "warning" }}
-          title={t(isUnplugged ? "permissions.power.unpluggedTitle" : "permissions.power.title")}
-          detail={t(isUnplugged ? "permissions.power.advice" : "permissions.power.connected")}
-          trailing={!isUnplugged && <CheckMark isChecked />}
-        />
-      </ListGroup>
+      {!isPowerFirst && <PowerAdvice isUnplugged={isUnplugged} />}
       {disclosureSheet}
     </>
   );
@@ -99,5 +93,19 @@ function PermissionRow({ item, isGranted, isBlocking, onFix }: PermissionRowProp
         />
       }
     />
+  );
+}
+
+function PowerAdvice({ isUnplugged }: { isUnplugged: boolean }): ReactElement {
+  const { t } = useTranslation("app");
+  return (
+    <ListGroup>
+      <ListRow
+        appearance={{ icon: "power", tone: "warning" }}
+        title={t(isUnplugged ? "permissions.power.unpluggedTitle" : "permissions.power.title")}
+        detail={t(isUnplugged ? "permissions.power.advice" : "permissions.power.connected")}
+        trailing={!isUnplugged && <CheckMark isChecked />}
+      />
+    </ListGroup>
   );
 }

@@ -51,6 +51,9 @@ test("alerts with long text and without notifications", async ({ phone, scenario
   await phone.tapControl("general.back");
   await phone.tapControl("common:problem.kind.location_off");
   await phone.captureState("alert-location-off");
+  await phone.setGrants({ backgroundLocation: true });
+  await phone.waitForText("alerts.resolved");
+  await phone.captureState("alert-problem-resolved");
   await phone.tapControl("general.back");
 
   await phone.tapControl("alerts.filter.weather", "radio");

@@ -65,11 +65,11 @@ export class Scenario {
     return delivery;
   }
 
-  markFirstTaskDone({ points }: Delivery): Promise<void> {
+  markFirstTaskDone({ points }: Delivery, isDone = true): Promise<void> {
     const { id } = points.find(({ type }) => type === "task")!;
     return this.phone.preview.evaluate(
-      ({ services }, pointId) => services.delivery.setPointDone(pointId, true),
-      id,
+      ({ services }, point) => services.delivery.setPointDone(point.id, point.isDone),
+      { id, isDone },
     );
   }
 

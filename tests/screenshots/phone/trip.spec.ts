@@ -55,7 +55,7 @@ test("trip without signal", async ({ phone, scenario }) => {
 });
 
 test("trip at a stop", async ({ phone, scenario }) => {
-  await scenario.startDelivery(SAMPLE_DELIVERY, { parkedMinutes: 2 });
+  const delivery = await scenario.startDelivery(SAMPLE_DELIVERY, { parkedMinutes: 2 });
   await scenario.parkTruck(2);
   await phone.preview.evaluate(({ services }) =>
     services.delivery.changeStatus({ to: "STOPPED", stopReason: "rest", stopDurationMinutes: 660 }),
@@ -63,6 +63,12 @@ test("trip at a stop", async ({ phone, scenario }) => {
   await phone.captureState("trip-arrived-resting");
   await phone.tapControl("changeStatus.title");
   await phone.captureState("change-status-resume");
+  await phone.tapControl("general.close");
+
+  await phone.captureState("trip-undo-toast", async () => {
+    await scenario.markFirstTaskDone(delivery, false);
+    await phone.tapControl("tasks.markDone");
+  });
 });
 
 test("trip without stops or weather", async ({ phone, scenario, server, operator }) => {

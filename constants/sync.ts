@@ -15,7 +15,7 @@ export const SNAPSHOT_TIMEOUT_MS = 45 * SECOND_MS;
 export const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 export const UPLOAD_STALL_TIMEOUT_MS = 30 * SECOND_MS;
 /** Android ends a background task after 15 s. */
-export const TASK_BUDGET_MS = 12 * SECOND_MS;
+export const LOCATION_TASK_TIMEOUT_MS = 12 * SECOND_MS;
 export const FOREGROUND_CYCLE_INTERVAL_MS = 5 * SECOND_MS;
 /** Shorter than the 15 min after which an unsent UNLOADED is reported as a lost signal. */
 export const UNSENT_REMINDER_DELAY_MS = 5 * MINUTE_MS;

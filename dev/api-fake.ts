@@ -11,7 +11,7 @@ interface FakeResponse {
 }
 
 /**
- * Answers the health, account and join routes from memory; pass `transport` to `createFakeDevice`. Any other route is 503,
+ * Serves the health, account and join routes from memory; pass `transport` to `createFakeDevice`. Any other route is 503,
  * so what the app sends there stays queued.
  */
 export class FakeApi {

@@ -2,7 +2,7 @@ import { type Clock, systemClock } from "@/lib/device/clock";
 import type { Unsubscribe } from "@/lib/device/unsubscribe";
 import { createEmitter } from "@/lib/runtime/emitter";
 
-/** With `startTimeMs` it stands still until it is advanced; without, it also runs in real time. */
+/** With `startTimeMs` it is frozen until it is advanced; without, it also runs in real time. */
 export class FakeClock implements Clock {
   /** How far the phone's clock is ahead of the simulated true time. */
   skewMs = 0;

@@ -18,7 +18,7 @@ export interface FakeNetworkOptions {
   createWebSocket?: (url: string) => WebSocket;
 }
 
-/** A link to a real server that can be cut or intercepted. */
+/** A link to a real server that can be disconnected or intercepted. */
 export class FakeNetworkService implements NetworkService {
   private isOnline = true;
   private interceptor: RequestInterceptor | null = null;

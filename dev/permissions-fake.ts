@@ -2,8 +2,6 @@ import type { PermissionGrants, PermissionKind, PermissionService } from "@/lib/
 
 export class FakePermissionService implements PermissionService {
   readonly requestedKinds: PermissionKind[] = [];
-  /** The user's answer to each prompt. */
-  grantsRequests = true;
   grants: PermissionGrants = {
     foregroundLocation: true,
     backgroundLocation: true,
@@ -19,7 +17,7 @@ export class FakePermissionService implements PermissionService {
 
   async requestPermission(kind: PermissionKind): Promise<void> {
     this.requestedKinds.push(kind);
-    if (this.grantsRequests) this.setGrants({ [kind]: true });
+    this.setGrants({ [kind]: true });
   }
 
   /** As on a phone, the app notices the change at its next cycle or foreground. */

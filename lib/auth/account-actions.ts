@@ -5,7 +5,7 @@ import { clearDeliveryState } from "@/lib/delivery/delivery-state";
 import { createLocalError } from "@/lib/runtime/local-error";
 import { logFailure } from "@/lib/runtime/log-failure";
 import type { Runtime } from "@/lib/runtime/runtime";
-import { waitWithinBudget } from "@/lib/runtime/time-budget";
+import { waitWithTimeout } from "@/lib/runtime/wait-with-timeout";
 import { selectAppLanguage } from "@/lib/settings/localization";
 import type { AppState, PersistedState } from "@/lib/state/app-state";
 import type { SyncScheduler } from "@/lib/sync/sync-scheduler";
@@ -83,7 +83,7 @@ async function startSession(
 
 async function signOut({ device, store, session }: Runtime, scheduler: SyncScheduler): Promise<void> {
   requireNoActiveDelivery(store.getState());
-  await waitWithinBudget(device.clock, scheduler.forceJobs(["outbox", "fixes"]), REQUEST_TIMEOUT_MS);
+  await waitWithTimeout(device.clock, scheduler.forceJobs(["outbox", "fixes"]), REQUEST_TIMEOUT_MS);
   const tokens = await session.tokenCache.getTokens();
   await store.commitChange((state) => replaceUser(state, null));
   await session.tokenCache.setTokens(null).catch(logFailure("delete tokens"));

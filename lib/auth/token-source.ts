@@ -41,7 +41,7 @@ export function createTokenSource(options: TokenSourceOptions): AccessTokenSourc
       }
       return accessToken;
     } catch (cause) {
-      // Any other refusal concerns the refresh, and must not look like a final answer to the original request.
+      // Any other refusal concerns the refresh, and must not look like a final response to the original request.
       if (!isUnauthorizedError(cause))
         throw new ConnectionError("refresh access token: no session", { cause });
       if (await isSameSession()) await onExpiry();

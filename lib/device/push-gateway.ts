@@ -14,7 +14,7 @@ export type PushMessage =
   | { type: "event"; event: DeliveryEvent }
   /** The app polls while the gateway is not connected. */
   | { type: "connection"; isConnected: boolean }
-  /** The server refuses or has closed the stream; a poll finds out why. */
+  /** The server refuses or has closed the stream; a poll returns the reason. */
   | { type: "refusal" };
 
 export interface PushRegistration {

@@ -13,12 +13,12 @@ export function watchMessages(runtime: Runtime): Unsubscribe {
 
     for (const message of findAddedItems(unreadMessages, previousUnreadMessages)) {
       if (runtime.store.getState().isForeground) runtime.device.haptics.playFeedback("success");
-      else notifyOfMessage(runtime, message);
+      else showMessageNotification(runtime, message);
     }
   });
 }
 
-function notifyOfMessage(runtime: Runtime, message: ChatMessage): void {
+function showMessageNotification(runtime: Runtime, message: ChatMessage): void {
   const { t } = runtime.selectFormatContext(runtime.store.getState());
   const text = message.phraseKey ? t(`phrase.${message.phraseKey}`) : message.text;
   showNotification(runtime, {

@@ -59,7 +59,7 @@ export function watchRejections(runtime: Runtime): Unsubscribe {
   );
 }
 
-/** Without tracking, nothing runs in the background; the driver has to open the app for the queue to go out. */
+/** Without tracking, nothing runs in the background; the driver has to open the app for the queue to be sent. */
 export function watchUnsentData(runtime: Runtime): Unsubscribe {
   function selectNeedsReminder(state: AppState): boolean {
     return !state.isForeground && !selectIsTracking(state) && selectQueueCounts(state).queuedCount > 0;

@@ -49,7 +49,7 @@ export type Command = CommandPayload & {
 
 export type CommandOfKind<Kind extends Command["kind"]> = Extract<Command, { kind: Kind }>;
 
-/** A driver's action that the server refused for good. */
+/** A driver's action that the server rejected permanently. */
 export interface Rejection {
   clientId: string;
   subject: "checklist" | "status" | "pointState" | "message" | "leave" | "photo";

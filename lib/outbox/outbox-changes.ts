@@ -4,7 +4,7 @@ import type { StateChange } from "@/lib/state/app-store";
 
 import type { Command, Rejection } from "./command";
 
-/** The commands that the driver issued. The refusal of an automatic one is nothing that they can act on. */
+/** The commands that the driver issued. They cannot act on the rejection of an automatic command. */
 const REJECTION_SUBJECTS = ["checklist", "status", "pointState", "message", "leave"] as const;
 
 export function updateCommand(
@@ -41,7 +41,7 @@ export function rejectCommand(command: Command, errorCode: ErrorCode): StateChan
   });
 }
 
-/** A status change still goes out without its photo; any other command needs it. */
+/** A status change is still sent without its photo; any other command needs it. */
 export function rejectPhoto(command: Command, errorCode: ErrorCode): StateChange {
   if (command.kind !== "status" || !command.photo) return rejectCommand(command, errorCode);
   const { clientId } = command.photo;

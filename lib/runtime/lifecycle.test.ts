@@ -27,7 +27,7 @@ it("loads at the first location task after the storage becomes readable", async 
   expect(phone.health.queuedFixCount).toBe(3);
 });
 
-it("ends a location task within 15 s when the server does not answer", async () => {
+it("ends a location task within 15 s when the server does not respond", async () => {
   const { phone } = await startFakeTrip();
   phone.device.appState.setForeground(false);
   phone.device.network.setInterceptor(() => new Promise(jest.fn()));

@@ -1,5 +1,5 @@
 import { parseJoinLink } from "@/common/delivery/delivery-code";
-import { FOREGROUND_CYCLE_INTERVAL_MS, TASK_BUDGET_MS } from "@/constants/sync";
+import { FOREGROUND_CYCLE_INTERVAL_MS, LOCATION_TASK_TIMEOUT_MS } from "@/constants/sync";
 import { DEVICE_CHECK_INTERVAL_MS } from "@/constants/tracking";
 import type { DeviceLocation, LocationHandler } from "@/lib/device/location";
 import type { Unsubscribe } from "@/lib/device/unsubscribe";
@@ -24,7 +24,7 @@ import { createTrackingController, type TrackingController } from "@/lib/trackin
 import { logFailure } from "./log-failure";
 import type { Runtime } from "./runtime";
 import { throttleOperation } from "./throttle";
-import { waitWithinBudget } from "./time-budget";
+import { waitWithTimeout } from "./wait-with-timeout";
 
 const STATE_WATCHERS = [
   watchLanguage,
@@ -70,7 +70,11 @@ export class AppLifecycle {
 
   /** The location task. */
   handleLocations(locations: DeviceLocation[]): Promise<void> {
-    return waitWithinBudget(this.runtime.device.clock, this.runLocationTask(locations), TASK_BUDGET_MS);
+    return waitWithTimeout(
+      this.runtime.device.clock,
+      this.runLocationTask(locations),
+      LOCATION_TASK_TIMEOUT_MS,
+    );
   }
 
   async stopApp(): Promise<void> {
@@ -88,7 +92,7 @@ export class AppLifecycle {
     await this.scheduler.runDueJobs();
     // Android destroys a headless app, and its requests, 2 s after its last task. Overlapping tasks prevent that.
     if (!this.runtime.store.getState().isForeground) await this.scheduler.waitUntilIdle();
-    await this.tracking.stopIfEnded();
+    await this.tracking.stopTrackingIfEnded();
   }
 
   private async startApp(): Promise<void> {

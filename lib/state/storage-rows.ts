@@ -10,7 +10,7 @@ export interface StorageRow {
 }
 
 /**
- * The process can die between two writes, so the grouping and the order matter. The fields of one row change
+ * The process can be killed between two writes, so the grouping and the order matter. The fields of one row change
  * atomically. Rows are written top to bottom: an event's content before the cursor that skips it, and the server's
  * state before the command that it replaces leaves the outbox.
  */

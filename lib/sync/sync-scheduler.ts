@@ -80,7 +80,7 @@ export class SyncScheduler {
     await running;
     if (hasJobFailed(store.getState(), name)) return;
 
-    // The system reports no connectivity change after a dead spot or a server outage; the poll notices it instead.
+    // The system reports no connectivity change after a coverage gap or a server outage; the poll detects it.
     const hasRegainedConnection = name === "updates" && hadFailed;
     await Promise.all([this.runDueJobs(), hasRegainedConnection && this.cancelBackoff()]);
   }

@@ -6,7 +6,7 @@ import type { KeyValueStorage } from "@/lib/device/storage";
 import { logFailure } from "@/lib/runtime/log-failure";
 import { readRow, writeRow } from "@/lib/state/versioned-storage";
 
-import { dropEverySecond } from "./drop-every-second";
+import { dropAlternateItems } from "./drop-alternate-items";
 
 export interface DeliveryFixes {
   accountId: string;
@@ -130,7 +130,7 @@ export class FixQueue {
   }
 
   private thinFixes(): void {
-    const keptFixes = new Set(dropEverySecond(this.listFixes()));
+    const keptFixes = new Set(dropAlternateItems(this.listFixes()));
     for (const chunk of this.chunks) {
       chunk.fixes = chunk.fixes.filter((fix) => keptFixes.has(fix));
       if (chunk.fixes.length === 0) this.dirtyChunks.add(chunk);
@@ -150,7 +150,7 @@ export class FixQueue {
     });
   }
 
-  /** Empty chunks go first: on a full disk, removing them makes room for the others. */
+  /** Empty chunks go first: on a full disk, removing them frees space for the others. */
   private async writeDirtyChunks(): Promise<void> {
     const chunks = [...this.dirtyChunks];
     for (const chunk of chunks.filter(({ fixes }) => fixes.length === 0)) {

@@ -2,7 +2,7 @@ import type { Coordinate, PositionFix } from "@/common/api";
 import { FIX_DISTANCE_M, STATIONARY_RADIUS_M } from "@/constants/tracking";
 import { calculateDistanceM, convertToLatLon, roundToDecimals } from "@/lib/geo/geometry";
 
-import { dropEverySecond } from "./drop-every-second";
+import { dropAlternateItems } from "./drop-alternate-items";
 import { EMPTY_FILTER, type FilterResult, type FilterState } from "./filter-fixes";
 
 /** A coarse track of bounded size, for the Summary's map while offline. */
@@ -64,5 +64,5 @@ function extendOutline(outline: TrackOutline, fix: PositionFix): TrackOutline {
     [roundToDecimals(fix.lon, OUTLINE_DECIMAL_COUNT), roundToDecimals(fix.lat, OUTLINE_DECIMAL_COUNT)],
   ];
   if (coordinates.length <= MAX_OUTLINE_VERTICES) return { ...outline, coordinates };
-  return { coordinates: dropEverySecond(coordinates), spacingM: outline.spacingM * 2 };
+  return { coordinates: dropAlternateItems(coordinates), spacingM: outline.spacingM * 2 };
 }

@@ -1,3 +1,4 @@
+import polishTexts from "@/common/locales/pl/notifications.json";
 import { FOREGROUND_CYCLE_INTERVAL_MS } from "@/constants/sync";
 import { MINUTE_MS } from "@/constants/time";
 import { joinFakeDelivery, startFakeTrip } from "@/tests/fixtures/fake-api-trip";
@@ -15,6 +16,15 @@ it("starts location updates at Start, before the server has confirmed it", async
   const { phone } = await startFakeTrip();
 
   expect(phone.device.location.isRunning).toBe(true);
+});
+
+it("translates the foreground service's notification when the language changes", async () => {
+  const { phone } = await startFakeTrip();
+
+  await phone.services.settings.updateSettings({ language: "pl" });
+  await phone.flushPromises();
+
+  expect(phone.device.location.notice).toEqual(polishTexts.trackingActive);
 });
 
 it("resumes tracking at launch", async () => {

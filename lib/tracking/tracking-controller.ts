@@ -21,7 +21,7 @@ export interface TrackingController {
   /** Moves the "Tracking has stopped" notification ahead, so that it appears only when locations stop arriving. */
   postponeWatchdog(): Promise<void>;
   /** Covers a location task that outlives its delivery, as after a crash or a failed stop. */
-  stopIfEnded(): Promise<void>;
+  stopTrackingIfEnded(): Promise<void>;
 }
 
 const WATCHDOG_TOPIC = "trackingStopped";
@@ -66,7 +66,7 @@ export function createTrackingController(runtime: Runtime): TrackingController {
     });
   }
 
-  function stopIfEnded(): Promise<void> {
+  function stopTrackingIfEnded(): Promise<void> {
     return runInState("idle", "stop tracking", () =>
       Promise.all([device.location.stopUpdates(), cancelWatchdog()]),
     );
@@ -75,7 +75,7 @@ export function createTrackingController(runtime: Runtime): TrackingController {
   function reconcileTracking(): void {
     void startTracking();
     void restartWatchdog();
-    void stopIfEnded();
+    void stopTrackingIfEnded();
   }
 
   return {
@@ -95,7 +95,7 @@ export function createTrackingController(runtime: Runtime): TrackingController {
       if (isStartPending) await startTracking();
     },
     postponeWatchdog: throttleOperation(device.clock, DEVICE_CHECK_INTERVAL_MS, restartWatchdog),
-    stopIfEnded,
+    stopTrackingIfEnded,
   };
 }
 

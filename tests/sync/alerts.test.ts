@@ -6,7 +6,7 @@ import { selectTripWeather } from "@/lib/weather/weather-selectors";
 import { buildPosition, buildRouteLine } from "@/tests/fixtures/build-fix";
 import { getTestServer } from "@/tests/support/jest/get-test-server";
 
-import { answerWithError, interceptPath } from "./support/interceptors";
+import { respondWithError, interceptPath } from "./support/interceptors";
 import { reconnectPhone, signInOnNewPhone, startTrip } from "./support/test-trip";
 
 const ICE_EAST_OF_M = 200_000;
@@ -117,7 +117,7 @@ describe("weather", () => {
     const expiresAtMs = Date.parse(weather!.fetchedAt) + 2 * HOUR_MS;
 
     phone.device.network.setInterceptor(
-      interceptPath("/weather", answerWithError(503, "weather_unavailable")),
+      interceptPath("/weather", respondWithError(503, "weather_unavailable")),
     );
     await phone.services.sync.sendNow();
 

@@ -126,7 +126,16 @@ it("keeps the draft across a restart until its text is sent", async () => {
   expect(phone.services.chat.getDraft()).toBe("");
 });
 
-it("replaces a sent photo's file with a cached download", async () => {
+it("deletes the file of a sent photo", async () => {
+  const { phone } = await startTrip();
+
+  await phone.services.chat.sendMessage({ picture: SAMPLE_PICTURE });
+  await phone.services.sync.sendNow();
+
+  expect(await phone.device.photos.listPhotos()).toEqual([]);
+});
+
+it("loads a downloaded photo from the cache while offline", async () => {
   const { phone } = await startTrip();
   await phone.services.chat.sendMessage({ picture: SAMPLE_PICTURE });
   await phone.services.sync.sendNow();
@@ -136,7 +145,6 @@ it("replaces a sent photo's file with a cached download", async () => {
   phone.device.network.setOnline(false);
 
   expect(await phone.services.loadPhotoUri(imageUrl, "thumbnail")).toBe(downloadedUri);
-  expect(await phone.device.photos.listPhotos()).toEqual([]);
 });
 
 it("sends later messages when a queued photo's file is missing", async () => {

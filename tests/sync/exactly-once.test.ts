@@ -4,15 +4,15 @@ import { listUpdates, type PositionFix } from "@/common/api";
 import { SAMPLE_PICTURE } from "@/dev/photos-fake";
 import type { TestPhone } from "@/tests/fixtures/test-phone";
 
-import { answerAsCaptivePortal, answerWithError, dropResponse } from "./support/interceptors";
+import { respondAsCaptivePortal, respondWithError, dropResponse } from "./support/interceptors";
 import { reconnectPhone, startTrip, type TestTrip } from "./support/test-trip";
 
 const INTERCEPTORS = {
   online: null,
   offline: null,
-  captivePortal: answerAsCaptivePortal,
+  captivePortal: respondAsCaptivePortal,
   lostResponses: dropResponse,
-  serverOutage: answerWithError(503, "service_unavailable"),
+  serverOutage: respondWithError(503, "service_unavailable"),
 };
 const NETWORK_CONDITIONS = Object.keys(INTERCEPTORS) as (keyof typeof INTERCEPTORS)[];
 

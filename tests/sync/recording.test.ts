@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@/constants/time";
 import type { DeviceLocation } from "@/lib/device/location";
 import { buildPosition } from "@/tests/fixtures/build-fix";
+import type { TestPhone } from "@/tests/fixtures/test-phone";
 
 import { reconnectPhone, startTrip } from "./support/test-trip";
 
@@ -37,18 +38,30 @@ it("keeps sending while parked, so that no signal is lost", async () => {
   expect(problems).toEqual([]);
 });
 
-it("reports the battery but an amber health line while every location is inaccurate", async () => {
-  const { phone, desk } = await startTrip();
-  await phone.parkFor(MINUTE_MS);
-  phone.device.battery.setState({ batteryPercent: 41 });
+describe("while every location is inaccurate", () => {
+  function parkWithoutGps(phone: TestPhone): Promise<void> {
+    const locations = phone.generateParking(7 * MINUTE_MS);
+    return phone.replayTrace(locations.map((location) => ({ ...location, accuracyM: 900 })));
+  }
 
-  await phone.replayTrace(
-    phone.generateParking(7 * MINUTE_MS).map((location) => ({ ...location, accuracyM: 900 })),
-  );
-  phone.device.appState.setForeground(true);
+  it("still reports the battery", async () => {
+    const { phone, desk } = await startTrip();
+    phone.device.battery.setState({ batteryPercent: 41 });
 
-  expect(phone.health).toMatchObject({ level: "warning", cause: "no_gps", queuedCount: 0 });
-  expect((await desk.fetchDelivery()).device?.batteryPercent).toBe(41);
+    await parkWithoutGps(phone);
+
+    expect((await desk.fetchDelivery()).device?.batteryPercent).toBe(41);
+  });
+
+  it("does not count an empty batch as a sent position", async () => {
+    const { phone } = await startTrip();
+    await phone.parkFor(MINUTE_MS);
+
+    await parkWithoutGps(phone);
+    phone.device.appState.setForeground(true);
+
+    expect(phone.health).toMatchObject({ level: "warning", cause: "no_gps", queuedCount: 0 });
+  });
 });
 
 it("loses no fix when location tasks overlap", async () => {

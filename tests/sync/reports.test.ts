@@ -1,6 +1,6 @@
 import { ConnectionError } from "@/common/api/api-error";
 
-import { answerWithError, interceptPath } from "./support/interceptors";
+import { respondWithError, interceptPath } from "./support/interceptors";
 import { startTrip } from "./support/test-trip";
 
 it("shares the trip report as a PDF", async () => {
@@ -16,7 +16,7 @@ it("shares the trip report as a PDF", async () => {
 
 it("shares no report while part of the trip is unsent", async () => {
   const { phone, desk } = await startTrip();
-  phone.device.network.setInterceptor(interceptPath("/fixes", answerWithError(503, "service_unavailable")));
+  phone.device.network.setInterceptor(interceptPath("/fixes", respondWithError(503, "service_unavailable")));
   await phone.driveTo(2_000);
   await phone.services.delivery.changeStatus({ to: "UNLOADED" });
 

@@ -3,12 +3,17 @@ import { SAMPLE_PICTURE } from "@/dev/photos-fake";
 import { waitUntil } from "@/dev/stack/wait-until";
 import { selectLocalTripSummary } from "@/lib/trip/trip-summary";
 
-import { answerAsCaptivePortal, answerWithError, dropResponse, interceptPath } from "./support/interceptors";
+import {
+  respondAsCaptivePortal,
+  respondWithError,
+  dropResponse,
+  interceptPath,
+} from "./support/interceptors";
 import { createTestDesk, prepareTrip, reconnectPhone, startTrip } from "./support/test-trip";
 
 it("keeps its queues and session behind a captive portal", async () => {
   const { phone } = await startTrip();
-  phone.device.network.setInterceptor(answerAsCaptivePortal);
+  phone.device.network.setInterceptor(respondAsCaptivePortal);
 
   await phone.services.delivery.changeStatus({ to: "DELAYED" });
   await phone.driveTo(5_000);
@@ -53,7 +58,7 @@ it("sends 5,000 queued fixes as soon as the signal returns during the longest ba
 
 it("cancels the backoff at the first successful poll after a server outage", async () => {
   const { phone } = await startTrip();
-  phone.device.network.setInterceptor(answerWithError(503, "service_unavailable"));
+  phone.device.network.setInterceptor(respondWithError(503, "service_unavailable"));
   await phone.parkFor(5 * MINUTE_MS);
 
   phone.device.network.setInterceptor(null);
@@ -68,7 +73,7 @@ it.each([
   [507, "storage_full"],
 ] as const)("keeps a command queued after status %d", async (status, code) => {
   const { phone } = await startTrip();
-  phone.device.network.setInterceptor(answerWithError(status, code));
+  phone.device.network.setInterceptor(respondWithError(status, code));
 
   await phone.services.delivery.changeStatus({ to: "PROBLEM", picture: SAMPLE_PICTURE });
   await phone.services.sync.sendNow();
@@ -132,7 +137,7 @@ it("keeps the true times and the full track of a trip made offline", async () =>
 
 it("sends a closed delivery's data when the next one is joined", async () => {
   const { phone, desk } = await startTrip();
-  phone.device.network.setInterceptor(answerAsCaptivePortal);
+  phone.device.network.setInterceptor(respondAsCaptivePortal);
   await phone.driveTo(5_000);
   await phone.services.delivery.changeStatus({ to: "UNLOADED" });
   await phone.services.delivery.closeDelivery();

@@ -79,7 +79,7 @@ it("delivers the queued data and stops tracking when the code was released while
   expect(await desk.fetchMessages()).toMatchObject([{ late: true, imageUrl: expect.any(String) }]);
 });
 
-it("learns of a cancellation over the socket", async () => {
+it("receives a cancellation over the socket", async () => {
   const { phone, desk } = await prepareTrip();
   await phone.services.delivery.joinDelivery(desk.delivery.code);
   await waitUntil("the socket is connected", () => phone.state.isPushConnected);

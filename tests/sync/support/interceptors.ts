@@ -2,7 +2,7 @@ import type { ErrorCode } from "@/common/api";
 import type { RequestInterceptor } from "@/dev/network-fake";
 import { createLocalError } from "@/lib/runtime/local-error";
 
-export const answerAsCaptivePortal: RequestInterceptor = async (request) => ({
+export const respondAsCaptivePortal: RequestInterceptor = async (request) => ({
   status: 200,
   statusText: "OK",
   headers: { "content-type": "text/html", date: "Thu, 01 Jan 1970 00:00:00 GMT" },
@@ -15,7 +15,7 @@ export const dropResponse: RequestInterceptor = async (request, forwardRequest) 
   throw new Error(`${request.method} ${request.url}: the response was dropped`);
 };
 
-export function answerWithError(status: number, code: ErrorCode): RequestInterceptor {
+export function respondWithError(status: number, code: ErrorCode): RequestInterceptor {
   const { details } = createLocalError(code, "injected by the test", status);
   return async (config) => ({
     status,

@@ -1,4 +1,4 @@
 /** Halves `items`, keeping the first and the last. */
-export function dropEverySecond<Item>(items: Item[]): Item[] {
+export function dropAlternateItems<Item>(items: Item[]): Item[] {
   return items.filter((_item, index) => index % 2 === 0 || index === items.length - 1);
 }

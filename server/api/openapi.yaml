@@ -3,36 +3,24 @@ openapi: 3.0.3
 info:
   title: Kilopost API
   version: 1.0.0
-  description: >
+  description: |
     The contract between the Kilopost server, the phone app and the desk.
 
-
     **Access.** An operation needs a Bearer token unless its `security` is empty. `x-role` limits it to one
-    role
+    role (403 `forbidden` for the other). A driver reaches only their own delivery; any other is 404.
 
-    (403 `forbidden` for the other). A driver reaches only their own delivery; any other is 404.
-
-
-    **Responses.** Every response carries the header `Kilopost-Api: 1`, by which a client tells this API from
-    a
-
-    captive portal or proxy. Errors are problem details with a stable `code`.
-
-
-    **Idempotency.** A request with a `clientId` can be repeated; it gets the first result and changes
+    **Requests.** An empty query parameter counts as omitted. So does a null member of a body or frame,
+    except in a PATCH. A request with a `clientId` can be repeated; it gets the first result and changes
     nothing.
 
+    **Responses.** Every response carries the header `Kilopost-Api: 1`, by which a client tells this API from
+    a captive portal or proxy. Errors are problem details with a stable `code`.
 
     **Socket.** `GET /ws` carries JSON frames `{event, data, ackId?}`, where `ackId` is a string or a number.
-    The
-
-    client sends `handshake` first, then `room:join`, `room:leave`, `message:send` or `ping`. The server
-    answers each
-
-    frame that has an `ackId` with `ack`, and sends each DeliveryEvent of a joined room as the `data` of a
-    frame named
-
-    after its `event`. It closes with code 4401 when the token is invalid, expired or revoked.
+    The client sends `handshake` first, then `room:join`, `room:leave`, `message:send` or `ping`. The server
+    answers each frame that has an `ackId` with `ack`, and sends each DeliveryEvent of a joined room as the
+    `data` of a frame named after its `event`. It closes with code 4401 when the token is invalid, expired
+    or revoked.
 
 security:
   - bearerAuth: []

@@ -85,9 +85,14 @@ func applyCandidate(point apitypes.Point, candidate routepoint.Point) apitypes.P
 
 func findGeneratedIndex(points []apitypes.Point, candidate routepoint.Point) int {
 	return slices.IndexFunc(points, func(point apitypes.Point) bool {
-		return point.Generated && candidate.IsSameAs(routepoint.Point{
-			Type: point.Type, Name: point.Name, Position: getPosition(point),
-			FromCountry: point.FromCountry, ToCountry: point.ToCountry,
-		})
+		return point.Generated && candidate.IsSameAs(ToRoutePoint(point))
 	})
+}
+
+// ToRoutePoint returns the fields that identify a generated city or border.
+func ToRoutePoint(point apitypes.Point) routepoint.Point {
+	return routepoint.Point{
+		Type: point.Type, Name: point.Name, Position: getPosition(point),
+		FromCountry: point.FromCountry, ToCountry: point.ToCountry,
+	}
 }

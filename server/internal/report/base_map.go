@@ -31,39 +31,51 @@ func (d *document) drawCountries(view viewport) {
 	}
 }
 
-// drawCities labels the largest cities whose labels fit the frame and overlap neither each other nor markers.
-func (d *document) drawCities(view viewport, markers []orb.Bound) {
-	occupied, labelCount := slices.Clone(markers), 0
+// drawCities labels the largest cities for which layout has a free area.
+func (d *document) drawCities(view viewport, layout labelLayout) {
+	markers, labelCount := slices.Clone(layout.occupied), 0
 	for _, city := range routepoint.ListCities(view.calculateVisibleBound()) {
 		label, center := span{city.Name, styleCaption}, view.projectPosition(city.Point())
-		area, found := findLabelArea(center, d.measureText(label), view.frame.Pad(-1), occupied)
+		area, found := layout.findLabelArea(center, d.measureText(label))
 		if !found {
 			continue
 		}
 		if !slices.ContainsFunc(markers, center.Bound().Intersects) {
 			d.fillCircle(center.X(), center.Y(), 0.5, colorTextSecondary)
 		}
-		d.drawMapLabel(label, center.X(), area.Center().Y())
-		occupied = append(occupied, area.Extend(center).Pad(cityLabelSpacing))
+		d.drawMapLabel(label, area.Center().X(), area.Center().Y())
+		layout.occupied = append(layout.occupied, area.Extend(center).Pad(cityLabelSpacing))
 		if labelCount++; labelCount == maxCityLabelCount {
 			return
 		}
 	}
 }
 
-// findLabelArea tries just above center, then above and below a stop's marker there.
-func findLabelArea(center orb.Point, width float64, frame orb.Bound, occupied []orb.Bound) (area orb.Bound, found bool) {
+// labelLayout holds the frame of the map and what a label must not cover, in page coordinates.
+type labelLayout struct {
+	frame    orb.Bound
+	occupied []orb.Bound
+	lines    orb.MultiLineString
+}
+
+// findLabelArea tries the four sides of center, and then above and below a stop's marker there.
+func (l labelLayout) findLabelArea(center orb.Point, width float64) (area orb.Bound, found bool) {
 	const halfHeight = 1.3
-	for _, offsetY := range []float64{-2.4, -5, 5} {
-		area = orb.Bound{
-			Min: orb.Point{center.X() - width/2, center.Y() + offsetY - halfHeight},
-			Max: orb.Point{center.X() + width/2, center.Y() + offsetY + halfHeight},
-		}
-		if frame.Contains(area.Min) && frame.Contains(area.Max) && !slices.ContainsFunc(occupied, area.Intersects) {
+	sideOffset := width/2 + 2.5
+	for _, offset := range []orb.Point{{0, -2.4}, {0, 2.4}, {sideOffset, 0}, {-sideOffset, 0}, {0, -5}, {0, 5}} {
+		x, y := center.X()+offset.X(), center.Y()+offset.Y()
+		area = orb.Bound{Min: orb.Point{x - width/2, y - halfHeight}, Max: orb.Point{x + width/2, y + halfHeight}}
+		if l.isFree(area) {
 			return area, true
 		}
 	}
 	return area, false
+}
+
+func (l labelLayout) isFree(area orb.Bound) bool {
+	const halfLineWidth = 0.5
+	return l.frame.Contains(area.Min) && l.frame.Contains(area.Max) && !slices.ContainsFunc(l.occupied, area.Intersects) &&
+		len(clip.MultiLineString(area.Pad(halfLineWidth), l.lines)) == 0
 }
 
 // drawMapLabel outlines the text in the land color, so that it is legible over lines.

@@ -17,7 +17,7 @@ type timedCrossing struct {
 }
 
 // findTimedCrossings reads the track and not the border points, whose arrival is recorded 30 km before the border.
-func findTimedCrossings(fixes []timedPosition) []timedCrossing {
+func findTimedCrossings(fixes []timedPosition, generatedPoints []routepoint.Point) []timedCrossing {
 	line := make(orb.LineString, len(fixes))
 	for index, fix := range fixes {
 		line[index] = orb.Point{fix.Lon, fix.Lat}
@@ -25,7 +25,7 @@ func findTimedCrossings(fixes []timedPosition) []timedCrossing {
 	route := geo.NewRoute(line)
 
 	var crossings []timedCrossing
-	for _, crossing := range routepoint.FindCrossings(route) {
+	for _, crossing := range routepoint.FindCrossings(route, generatedPoints) {
 		index, _ := route.FindSegment(crossing.RouteOffsetM)
 		crossings = append(crossings, timedCrossing{Crossing: crossing, earliestAt: fixes[index].At, latestAt: fixes[index+1].At})
 	}

@@ -68,13 +68,16 @@ func (r *tripReport) buildLineLayers() []lineLayer {
 
 func (r *tripReport) drawMapContent(view viewport, layers []lineLayer) {
 	r.drawCountries(view)
+	layout := labelLayout{frame: view.frame.Pad(-1)}
 	for _, layer := range layers {
 		for _, line := range layer.lines {
-			r.drawLayerLine(layer, view.projectLine(line))
+			points := view.projectLine(line)
+			r.drawLayerLine(layer, points)
+			layout.lines = append(layout.lines, points)
 		}
 	}
-	occupied := r.drawStopMarkers(view, r.stops)
-	r.drawCities(view, append(occupied, r.drawScaleBar(view)))
+	layout.occupied = append(r.drawStopMarkers(view, r.stops), r.drawScaleBar(view).Pad(1))
+	r.drawCities(view, layout)
 }
 
 func (d *document) drawLayerLine(layer lineLayer, points orb.LineString) {

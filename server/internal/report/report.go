@@ -8,12 +8,16 @@ import (
 	_ "time/tzdata"
 
 	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/fleet"
 )
+
+// MaxConcurrentReports bounds the memory of rendering, which holds all photos and fixes of a delivery.
+const MaxConcurrentReports = 2
 
 // PhotoReader returns the JPEG data of a stored photo, or not_found.
 type PhotoReader interface {
@@ -22,15 +26,16 @@ type PhotoReader interface {
 
 // Service produces files. Callers check the access to a delivery first.
 type Service struct {
-	db     *gorm.DB
-	clock  clockwork.Clock
-	fleet  *fleet.Service
-	photos PhotoReader
+	db          *gorm.DB
+	clock       clockwork.Clock
+	fleet       *fleet.Service
+	photos      PhotoReader
+	reportSlots *semaphore.Weighted
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock clockwork.Clock, fleet *fleet.Service, photos PhotoReader) *Service {
-	return &Service{db: db, clock: clock, fleet: fleet, photos: photos}
+	return &Service{db: db, clock: clock, fleet: fleet, photos: photos, reportSlots: semaphore.NewWeighted(MaxConcurrentReports)}
 }
 
 // File is a download. Name has only ASCII letters, digits, hyphens and the extension.

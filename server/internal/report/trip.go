@@ -3,7 +3,6 @@ package report
 import (
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,19 +11,21 @@ import (
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/delivery"
+	"kilopost/server/internal/routepoint"
 	"kilopost/server/internal/tracking"
 )
 
 // trip is the content of a trip report.
 type trip struct {
-	header        apitypes.DeliveryHeader
-	routeLine     orb.LineString
-	stops         []apitypes.Point
-	checklist     []apitypes.ChecklistItem
-	statusChanges []apitypes.StatusChange
-	photoMessages []apitypes.ChatMessage
-	track         []apitypes.TrackSegment
-	crossings     []timedCrossing
+	header          apitypes.DeliveryHeader
+	routeLine       orb.LineString
+	stops           []apitypes.Point
+	generatedPoints []routepoint.Point
+	checklist       []apitypes.ChecklistItem
+	statusChanges   []apitypes.StatusChange
+	photoMessages   []apitypes.ChatMessage
+	track           []apitypes.TrackSegment
+	crossings       []timedCrossing
 }
 
 type timedPosition struct {
@@ -34,6 +35,11 @@ type timedPosition struct {
 
 // RenderTripReport returns the PDF report of a delivery in any status.
 func (s *Service) RenderTripReport(ctx context.Context, row *delivery.Delivery, locale Locale) (File, error) {
+	if err := s.reportSlots.Acquire(ctx, 1); err != nil {
+		return File{}, fmt.Errorf("wait to render report of delivery %s: %w", row.ID, err)
+	}
+	defer s.reportSlots.Release(1)
+
 	db := s.db.WithContext(ctx)
 	headers, err := delivery.BuildHeaders(db, []delivery.Delivery{*row})
 	if err != nil {
@@ -61,7 +67,13 @@ func (t *trip) loadPlan(db *gorm.DB) (err error) {
 		return err
 	}
 	points, err := delivery.LoadPoints(db, t.header.ID)
-	t.stops = slices.DeleteFunc(points, func(point apitypes.Point) bool { return point.Generated })
+	for _, point := range points {
+		if point.Generated {
+			t.generatedPoints = append(t.generatedPoints, delivery.ToRoutePoint(point))
+		} else {
+			t.stops = append(t.stops, point)
+		}
+	}
 	return err
 }
 
@@ -77,7 +89,7 @@ func (t *trip) loadHistory(db *gorm.DB) (err error) {
 		return fmt.Errorf("load chat photos of delivery %s: %w", t.header.ID, err)
 	}
 	fixes, err := loadFixes(db, t.header.ID)
-	t.crossings = findTimedCrossings(fixes)
+	t.crossings = findTimedCrossings(fixes, t.generatedPoints)
 	return err
 }
 

@@ -85,14 +85,14 @@ func TestBorderCrossingHasTheTimeOfTheFixAtTheBorder(t *testing.T) {
 		fixes[minute] = timedPosition{Lon: 15 - 0.02*float64(minute), Lat: 52.315, At: *addMinutes(minute)}
 	}
 	content := createTrip()
-	content.crossings = findTimedCrossings(fixes)
+	content.crossings = findTimedCrossings(fixes, nil)
 
 	assert.Regexp(t, `Poland → Germany\|06:2[0-3] UTC`, renderText(t, content, nil, englishLocale))
 }
 
 func TestBorderCrossingDuringAGapHasATimeRange(t *testing.T) {
 	content := createTrip()
-	content.crossings = findTimedCrossings([]timedPosition{{15, 52.3, tripStart}, {14, 52.3, *addMinutes(50)}})
+	content.crossings = findTimedCrossings([]timedPosition{{15, 52.3, tripStart}, {14, 52.3, *addMinutes(50)}}, nil)
 
 	expected := "After 4 Jan 2027, 06:00 UTC|and before 4 Jan 2027, 06:50 UTC"
 	assert.Contains(t, renderText(t, content, nil, englishLocale), expected)

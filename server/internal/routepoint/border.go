@@ -17,6 +17,8 @@ const (
 	minVisitDepthM = 2_000
 	// minExcursionDepthM applies when the route returns to the country that it came from.
 	minExcursionDepthM = 4_000
+	// minTerminalDepthM applies when a track starts or ends beside a border that its delivery has as a point.
+	minTerminalDepthM = 750
 )
 
 // A quay can lie outside the outlines, so an end of the route takes the country of nearby land.
@@ -39,9 +41,10 @@ type countryVisit struct {
 	samples []sample
 }
 
-// FindCrossings returns every border crossing of route in route order, repeated ones included.
-func FindCrossings(route *geo.Route) []Crossing {
-	return detectCrossings(sampleRoute(route))
+// FindCrossings returns every border crossing of a driven track in order, repeated ones included.
+// knownPoints are the generated points of its delivery.
+func FindCrossings(track *geo.Route, knownPoints []Point) []Crossing {
+	return detectCrossings(sampleRoute(track), knownPoints)
 }
 
 // FormatName returns both country names in the language of tag, such as "Poland → Germany".
@@ -62,23 +65,20 @@ func (c Crossing) toPoint() Point {
 	}
 }
 
-func detectCrossings(samples []sample) []Crossing {
+func detectCrossings(samples []sample, knownPoints []Point) []Crossing {
 	var crossings []Crossing
-	visits := removeShallowVisits(groupByCountry(samples))
+	visits := removeShallowVisits(groupByCountry(samples), knownPoints)
 	for index := 1; index < len(visits); index++ {
-		from, to := visits[index-1], visits[index]
-		if from.country == to.country {
-			continue
+		if from, to := visits[index-1], visits[index]; from.country != to.country {
+			crossings = append(crossings, newCrossing(from, to))
 		}
-		exit := from.samples[len(from.samples)-1]
-		crossings = append(crossings, Crossing{
-			FromCountry:  from.country,
-			ToCountry:    to.country,
-			Position:     exit.position,
-			RouteOffsetM: exit.offsetM,
-		})
 	}
 	return crossings
+}
+
+func newCrossing(from, to countryVisit) Crossing {
+	exit := from.samples[len(from.samples)-1]
+	return Crossing{FromCountry: from.country, ToCountry: to.country, Position: exit.position, RouteOffsetM: exit.offsetM}
 }
 
 func groupByCountry(samples []sample) []countryVisit {
@@ -109,28 +109,39 @@ func findCoastCountry(position orb.Point) string {
 	return noCountry
 }
 
-func removeShallowVisits(visits []countryVisit) []countryVisit {
+func removeShallowVisits(visits []countryVisit, knownPoints []Point) []countryVisit {
 	var confirmed []countryVisit
 	for index, visit := range visits {
-		previousCountry, nextCountry := noCountry, noCountry
+		var previous, next countryVisit
 		if index > 0 {
-			previousCountry = visits[index-1].country
+			previous = visits[index-1]
 		}
 		if index < len(visits)-1 {
-			nextCountry = visits[index+1].country
+			next = visits[index+1]
 		}
-		if visit.reachesMinDepth(previousCountry, nextCountry) {
+		if visit.reachesDepth(visit.selectMinDepthM(previous, next, knownPoints), previous.country, next.country) {
 			confirmed = append(confirmed, visit)
 		}
 	}
 	return confirmed
 }
 
-func (v countryVisit) reachesMinDepth(previousCountry, nextCountry string) bool {
-	var depthM float64 = minVisitDepthM
-	if previousCountry == nextCountry {
-		depthM = minExcursionDepthM
+// selectMinDepthM takes the adjacent visits, which have noCountry at the ends of the route.
+func (v countryVisit) selectMinDepthM(previous, next countryVisit, knownPoints []Point) float64 {
+	isKnownCrossing := func(from, to countryVisit) bool {
+		return slices.ContainsFunc(knownPoints, newCrossing(from, to).toPoint().IsSameAs)
 	}
+	switch {
+	case previous.country == next.country:
+		return minExcursionDepthM
+	case previous.country == noCountry && isKnownCrossing(v, next), next.country == noCountry && isKnownCrossing(previous, v):
+		return minTerminalDepthM
+	default:
+		return minVisitDepthM
+	}
+}
+
+func (v countryVisit) reachesDepth(depthM float64, previousCountry, nextCountry string) bool {
 	isAdjacent := func(country string) bool { return country == previousCountry || country == nextCountry }
 	return slices.ContainsFunc(v.samples, func(sample sample) bool {
 		return probeCountries(sample.position, depthM, isAdjacent) == noCountry

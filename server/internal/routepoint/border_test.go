@@ -67,10 +67,25 @@ func TestBorderPointLiesAtTheCrossingWithBothCountries(t *testing.T) {
 }
 
 func TestFindCrossingsIncludesTheReturnCrossing(t *testing.T) {
-	crossings := FindCrossings(geo.NewRoute(orb.LineString{{15, 52.32}, {14, 52.32}, {15, 52.32}}))
+	crossings := FindCrossings(geo.NewRoute(orb.LineString{{15, 52.32}, {14, 52.32}, {15, 52.32}}), nil)
 
 	require.Len(t, crossings, 2)
 	assert.Equal(t, "Niemcy → Polska", crossings[1].FormatName(language.Polish))
+}
+
+func TestTrackThatEndsJustBeyondABorderCrossesItOnlyAtAKnownPoint(t *testing.T) {
+	track := geo.NewRoute(orb.LineString{{22.5, 50}, {23.05, 49.958}, {23.13, 49.955}})
+	borderPoints := FindAlongRoute(orb.LineString{{22.5, 50}, {23.5, 49.93}})
+
+	assert.Len(t, FindCrossings(track, borderPoints), 1)
+	assert.Empty(t, FindCrossings(track, nil))
+}
+
+func TestTrackThatEndsOnTheNearBankDoesNotCrossAKnownBorder(t *testing.T) {
+	goerlitz := orb.Point{14.985, 51.155}
+	borderPoints := FindAlongRoute(orb.LineString{{14.5, 51.17}, goerlitz, {15.4, 51.15}})
+
+	assert.Empty(t, FindCrossings(geo.NewRoute(orb.LineString{{14.5, 51.17}, goerlitz}), borderPoints))
 }
 
 func TestEveryEmbeddedCountryHasAName(t *testing.T) {

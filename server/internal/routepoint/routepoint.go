@@ -48,7 +48,7 @@ type sample struct {
 func FindAlongRoute(line orb.LineString) []Point {
 	samples := sampleRoute(geo.NewRoute(line))
 	candidates := findCityPoints(samples)
-	for _, crossing := range detectCrossings(samples) {
+	for _, crossing := range detectCrossings(samples, nil) {
 		candidates = append(candidates, crossing.toPoint())
 	}
 	slices.SortStableFunc(candidates, func(a, b Point) int { return cmp.Compare(a.RouteOffsetM, b.RouteOffsetM) })

@@ -12,6 +12,10 @@ import (
 
 const centimetersPerKilometer = 100_000
 
+// MinLongStopDuration is the length from which a stationary period is a problem, unless the status or a point
+// explains it.
+const MinLongStopDuration = 45 * time.Minute
+
 // Delivery is a row of the deliveries table.
 type Delivery struct {
 	ID           uuid.UUID

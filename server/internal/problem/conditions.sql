@@ -30,7 +30,7 @@ FROM deliveries, (SELECT CAST(@now AS timestamptz) AS now) AS clock, LATERAL (
         ORDER BY type IN ('city', 'border'), calculate_distance_m(lat, lon, last_lat, last_lon)
         LIMIT 1
     ) AS point ON true
-    WHERE status IN ('IN_TRANSIT', 'DELAYED') AND last_position_at - stop.started_at >= interval '45 minutes'
+    WHERE status IN ('IN_TRANSIT', 'DELAYED') AND last_position_at - stop.started_at >= @min_long_stop_duration
         AND (point.type IS NULL OR point.type IN ('city', 'border'))
 ) AS condition
 WHERE deliveries.started_at IS NOT NULL AND ended_at IS NULL AND driver_id IS NOT NULL

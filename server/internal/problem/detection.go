@@ -92,7 +92,9 @@ func (s *Service) ReviewChange(change *delivery.Change) error {
 }
 
 func newQueryParams(now time.Time) map[string]any {
-	return map[string]any{"now": now, "low_battery_percent": lowBatteryPercent}
+	return map[string]any{
+		"now": now, "low_battery_percent": lowBatteryPercent, "min_long_stop_duration": delivery.MinLongStopDuration,
+	}
 }
 
 // reconcileProblems takes at least one change. All share a transaction and a time.

@@ -23,11 +23,19 @@ func TestSignalLostOpensAfter15MinutesWithoutAFix(t *testing.T) {
 	assertDetected(t, trip)
 	trip.AdvanceClock(time.Second)
 	assertDetected(t, trip, apitypes.ProblemKindSignalLost)
+	assert.Equal(t, lastFixAt, getOnlyProblem(t, trip).StartedAt)
+}
 
-	visible := listProblems(t, trip.Operator, "?state=open").Items
-	require.Len(t, visible, 1)
-	assert.Equal(t, trip.Code, visible[0].DeliveryCode)
-	assert.Equal(t, lastFixAt, visible[0].Problem.StartedAt)
+func TestSignalLostIsListedForTheOperator(t *testing.T) {
+	t.Parallel()
+	trip := apitest.NewServer(t).MustStartDelivery(t)
+	expected := mustLoseSignal(t, trip)
+
+	items := listProblems(t, trip.Operator, "?state=open").Items
+
+	require.Len(t, items, 1)
+	assert.Equal(t, trip.Code, items[0].DeliveryCode)
+	assert.Equal(t, expected, items[0].Problem)
 }
 
 func TestProblemAlertsTheDriverWithoutChangingTheStatus(t *testing.T) {

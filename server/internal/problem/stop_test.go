@@ -92,6 +92,18 @@ func TestGapOver15MinutesRestartsTheStop(t *testing.T) {
 	assertDetected(t, trip)
 }
 
+func TestOpenStopOutlastsAGapInWhichTheTruckDidNotMove(t *testing.T) {
+	t.Parallel()
+	trip, truck := apitest.MustStartDriving(t)
+	parkOnline(t, trip, truck, minStopDuration)
+	assertDetected(t, trip, apitypes.ProblemKindUnplannedStop)
+	trip.AdvanceClock(24 * time.Minute)
+
+	parkOnline(t, trip, truck, time.Minute)
+
+	assert.Nil(t, getOnlyProblem(t, trip).ResolvedAt)
+}
+
 func TestDeclaredRestDoesNotCountTowardsAnUnplannedStop(t *testing.T) {
 	t.Parallel()
 	trip, truck := apitest.MustStartDriving(t)

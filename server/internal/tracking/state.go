@@ -28,18 +28,25 @@ WHERE id = ?`
 
 // advanceState makes fix the last position of state, and returns its distance from the previous one.
 func advanceState(state *delivery.TrackingState, fix *Fix) (segmentCm int64) {
-	isStationary := false
 	if state.LastPositionAt != nil {
 		segmentCm = fix.measureDistanceCm(*state.LastLat, *state.LastLon)
-		isStationary = state.StationarySince != nil && fix.At.Sub(*state.LastPositionAt) <= maxStationaryGap &&
-			fix.measureDistanceCm(*state.StationaryLat, *state.StationaryLon) <= stationaryRadiusCm
 	}
-	if !isStationary {
+	if !continuesStationaryPeriod(state, fix) {
 		state.StationaryLat, state.StationaryLon, state.StationarySince = &fix.Lat, &fix.Lon, &fix.At
 	}
 	state.LastLat, state.LastLon, state.LastPositionAt = &fix.Lat, &fix.Lon, &fix.At
 	state.LastSpeedKmh, state.LastHeading, state.LastAccuracyM = fix.SpeedKmh, fix.Heading, fix.AccuracyM
 	return segmentCm
+}
+
+// continuesStationaryPeriod lets a gap end only a short period. A long one ends when the truck moves, so that a
+// breakdown stays reported after a loss of signal.
+func continuesStationaryPeriod(state *delivery.TrackingState, fix *Fix) bool {
+	if state.StationarySince == nil || fix.measureDistanceCm(*state.StationaryLat, *state.StationaryLon) > stationaryRadiusCm {
+		return false
+	}
+	isLongStop := state.LastPositionAt.Sub(*state.StationarySince) >= delivery.MinLongStopDuration
+	return isLongStop || fix.At.Sub(*state.LastPositionAt) <= maxStationaryGap
 }
 
 // recordReception notes that new fixes arrived, the oldest of them dated firstAt.

@@ -15,7 +15,7 @@ export async function uploadCommandPhoto(
   command: Command & { photo: CommandPhoto },
 ): Promise<string> {
   const { photo } = command;
-  // A missing file fails like a network error, and would block the outbox indefinitely.
+  // React Native reports a missing file as a network error, which would block the outbox indefinitely.
   if (!(await device.photos.listPhotos()).includes(photo.fileName)) {
     throw createLocalError("photo_url_invalid", `photo file ${photo.fileName} is missing`);
   }

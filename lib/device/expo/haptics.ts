@@ -1,5 +1,7 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
 
+import { logFailure } from "@/lib/runtime/log-failure";
+
 import type { HapticsService } from "../haptics";
 
 const NOTIFICATION_TYPES = {
@@ -12,6 +14,6 @@ export const hapticsService: HapticsService = {
   playFeedback(feedback) {
     const playback =
       feedback === "selection" ? selectionAsync() : notificationAsync(NOTIFICATION_TYPES[feedback]);
-    playback.catch((error) => console.warn(`play ${feedback} haptic feedback`, error));
+    playback.catch(logFailure(`play ${feedback} haptic feedback`));
   },
 };

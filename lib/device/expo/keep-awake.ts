@@ -1,5 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
+import { logFailure } from "@/lib/runtime/log-failure";
+
 import type { KeepAwakeService } from "../keep-awake";
 
 const LOCK_TAG = "trip";
@@ -7,7 +9,7 @@ const LOCK_TAG = "trip";
 export const keepAwakeService: KeepAwakeService = {
   setKeepAwake(isEnabled) {
     const change = isEnabled ? activateKeepAwakeAsync(LOCK_TAG) : deactivateKeepAwake(LOCK_TAG);
-    // Android rejects when the activity is gone, as after the app is swiped away.
-    change.catch((error) => console.warn(`set keep-awake to ${isEnabled}`, error));
+    // Android rejects when the activity is destroyed, as after the app is swiped away.
+    change.catch(logFailure(`set keep-awake to ${isEnabled}`));
   },
 };

@@ -27,11 +27,8 @@ export const photoService: PhotoService = {
   getPhotoUri: async (fileName) => getPhotoFile(fileName).uri,
 
   async createUploadPart(fileName) {
-    const file = getPhotoFile(fileName);
-    // React Native would report a missing file as a network error, which the outbox retries forever.
-    if (!file.exists) throw new Error(`photo file ${fileName} does not exist`);
     // React Native's FormData streams a file from this descriptor, where a browser takes a Blob.
-    return { uri: file.uri, name: fileName, type: "image/jpeg" } as unknown as Blob;
+    return { uri: getPhotoFile(fileName).uri, name: fileName, type: "image/jpeg" } as unknown as Blob;
   },
 
   listPhotos: async () =>

@@ -13,7 +13,7 @@ export interface AccessTokenSource {
   refreshAccessToken(): Promise<string>;
 }
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   timeoutMs: number;
   /** Omitted for a client that calls only public routes. */

@@ -8,7 +8,7 @@ import {
   type SocketListeners,
 } from "./socket-connection";
 
-export interface SocketClientOptions extends SocketListeners {
+interface SocketClientOptions extends SocketListeners {
   /** The server's HTTP address. */
   baseUrl: string;
   tokenSource: AccessTokenSource;

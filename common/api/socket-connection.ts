@@ -9,7 +9,7 @@ import type {
 } from "./generated";
 
 /** The `data` of each frame that a client can send. */
-export interface SocketRequests {
+interface SocketRequests {
   handshake: SocketHandshake;
   "room:join": SocketRoomRequest;
   "room:leave": SocketRoomRequest;

@@ -8,7 +8,7 @@ const DISTANCE_UNITS = {
   mi: { shortUnit: "ft", shortPerUnit: 5_280, shortBelow: 0.1 },
 } as const;
 
-export interface DistanceParts {
+interface DistanceParts {
   value: string;
   unit: string;
 }

@@ -5,7 +5,7 @@ import { isSameYear } from "date-fns/isSameYear";
 import type { FormatContext } from "./format-context";
 
 /** An ISO 8601 string, or milliseconds since the epoch. */
-export type Timestamp = string | number;
+type Timestamp = string | number;
 
 const MAX_HOURS_BEFORE_DAYS = 48;
 /** Beyond this many days from today, a weekday alone could mean the past or the future one. */

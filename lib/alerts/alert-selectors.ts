@@ -1,7 +1,7 @@
 import type { AlertEvent } from "@/common/api";
+import { upsertItems } from "@/common/delivery/upsert-items";
 import { createCommandSelector } from "@/lib/outbox/outbox-selectors";
 import { createSelector } from "@/lib/state/create-selector";
-import { mergeByClientId } from "@/lib/state/merge-by-client-id";
 
 type AlertContent = Pick<AlertEvent, "clientId" | "type" | "params" | "occurredAt">;
 
@@ -14,7 +14,7 @@ export const selectAlerts = createSelector(
   [(state) => state.alerts, createCommandSelector(["alert"]), (state) => state.readAlertClientIds],
   (serverAlerts, queuedAlerts, readAlertClientIds): DriverAlert[] => {
     const readClientIds = new Set(readAlertClientIds);
-    return mergeByClientId<AlertContent>(serverAlerts, queuedAlerts)
+    return upsertItems<AlertContent>(serverAlerts, queuedAlerts, "clientId")
       .map(({ clientId, type, params, occurredAt }) => ({
         clientId,
         type,

@@ -1,7 +1,7 @@
 import type { AlertEvent } from "@/common/api";
+import { upsertItems } from "@/common/delivery/upsert-items";
 import { MAX_STORED_ALERTS } from "@/constants/sync";
-import { mergeByClientId } from "@/lib/state/merge-by-client-id";
 
 export function mergeAlerts(olderAlerts: AlertEvent[], newerAlerts: AlertEvent[]): AlertEvent[] {
-  return mergeByClientId(olderAlerts, newerAlerts).slice(-MAX_STORED_ALERTS);
+  return upsertItems(olderAlerts, newerAlerts, "clientId").slice(-MAX_STORED_ALERTS);
 }

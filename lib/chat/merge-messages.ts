@@ -1,6 +1,8 @@
 import type { ChatMessage } from "@/common/api";
-import { mergeByClientId } from "@/lib/state/merge-by-client-id";
+import { upsertItems } from "@/common/delivery/upsert-items";
 
 export function mergeMessages(messages: ChatMessage[], fetchedMessages: ChatMessage[]): ChatMessage[] {
-  return mergeByClientId(messages, fetchedMessages).sort((first, second) => first.sequence - second.sequence);
+  return upsertItems(messages, fetchedMessages, "clientId").sort(
+    (first, second) => first.sequence - second.sequence,
+  );
 }

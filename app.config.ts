@@ -98,6 +98,7 @@ export default function createAppConfig(): ExpoConfig {
       "./plugins/without-unused-capabilities",
       "./plugins/with-backup-exclusion",
       "./plugins/with-release-source-map",
+      "expo-background-task",
       ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
       ["expo-dev-client", { addGeneratedScheme: false }],
       ["expo-image-picker", { microphonePermission: false }],

@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { defineTask } from "expo-task-manager";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("expo-background-task", () => ({}));
 jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -17,9 +18,10 @@ jest.mock("@/lib/device/expo/build-settings", () => ({
   getBuildSettings: () => ({ serverUrl: "https://kilopost.test", hasMapKey: false }),
 }));
 
-it("defines the location task while the entry module loads, before any screen mounts", () => {
+it("defines the background tasks while the entry module loads, before any screen mounts", () => {
   jest.requireActual("./index");
 
   expect(defineTask).toHaveBeenCalledWith("kilopost-location", expect.any(Function));
+  expect(defineTask).toHaveBeenCalledWith("kilopost-sync", expect.any(Function));
   expect(registerRootComponent).toHaveBeenCalledTimes(1);
 });

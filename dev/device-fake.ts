@@ -3,6 +3,7 @@ import type { PushGateway } from "@/lib/device/push-gateway";
 import { createSocketPushGateway } from "@/lib/sync/socket-push-gateway";
 
 import { FakeAppStateService } from "./app-state-fake";
+import { FakeBackgroundSyncService } from "./background-sync-fake";
 import { FakeBatteryService } from "./battery-fake";
 import { FakeClock } from "./clock-fake";
 import { FakeHapticsService, FakeKeepAwakeService, FakeSpeechService } from "./feedback-fake";
@@ -26,6 +27,7 @@ export interface FakeDeviceOptions extends FakeNetworkOptions {
 
 export interface FakeDevice extends DeviceServices {
   appState: FakeAppStateService;
+  backgroundSync: FakeBackgroundSyncService;
   battery: FakeBatteryService;
   clock: FakeClock;
   files: FakeFileService;
@@ -49,6 +51,7 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
   const network = new FakeNetworkService(clock, options);
   return {
     appState: new FakeAppStateService(),
+    backgroundSync: new FakeBackgroundSyncService(),
     battery: new FakeBatteryService(),
     clock,
     files: new FakeFileService(network.httpAdapter),

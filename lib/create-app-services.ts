@@ -51,6 +51,7 @@ export function createAppServices(device: DeviceServices, { serverUrl }: AppConf
   const submitCommand = createCommandSubmitter(runtime, scheduler);
   const lifecycle = new AppLifecycle(runtime, scheduler, pushChannel);
   device.location.setLocationHandler((locations) => lifecycle.handleLocations(locations));
+  device.backgroundSync.setSyncHandler(() => lifecycle.handleBackgroundSync());
 
   return {
     device,

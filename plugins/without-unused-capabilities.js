@@ -8,7 +8,7 @@ function withoutPushEntitlement(config) {
   });
 }
 
-/** expo-task-manager adds the background fetch mode, but only the location task exists. */
+/** expo-task-manager adds the background fetch mode, which neither of the app's tasks uses. */
 function withoutBackgroundFetch(config) {
   return withInfoPlist(config, (mod) => {
     mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes.filter((mode) => mode !== "fetch");

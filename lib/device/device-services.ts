@@ -1,4 +1,5 @@
 import type { AppStateService } from "./app-state";
+import type { BackgroundSyncService } from "./background-sync";
 import type { BatteryService } from "./battery";
 import type { Clock } from "./clock";
 import type { FileService } from "./files";
@@ -18,6 +19,7 @@ import type { KeyValueStorage, TokenStorage } from "./storage";
 /** Everything that the app needs from the platform. An entry point builds it. */
 export interface DeviceServices {
   appState: AppStateService;
+  backgroundSync: BackgroundSyncService;
   battery: BatteryService;
   clock: Clock;
   files: FileService;

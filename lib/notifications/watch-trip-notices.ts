@@ -1,10 +1,9 @@
 import { UNSENT_REMINDER_DELAY_MS } from "@/constants/sync";
-import { selectIsTracking } from "@/lib/delivery/delivery-selectors";
 import type { Unsubscribe } from "@/lib/device/unsubscribe";
 import { logFailure } from "@/lib/runtime/log-failure";
 import type { Runtime } from "@/lib/runtime/runtime";
 import type { AppState } from "@/lib/state/app-state";
-import { selectQueueCounts } from "@/lib/tracking/tracking-health";
+import { selectNeedsBackgroundSync } from "@/lib/sync/watch-background-sync";
 import { selectIsBreakSuggested } from "@/lib/tracking/tracking-selectors";
 
 import { cancelNotification, findAddedItems, getNotificationTranslator, showNotification } from "./notifier";
@@ -59,10 +58,10 @@ export function watchRejections(runtime: Runtime): Unsubscribe {
   );
 }
 
-/** Without tracking, nothing runs in the background; the driver has to open the app for the queue to be sent. */
+/** The system can put background sync off for hours, whereas opening the app sends the queue at once. */
 export function watchUnsentData(runtime: Runtime): Unsubscribe {
   function selectNeedsReminder(state: AppState): boolean {
-    return !state.isForeground && !selectIsTracking(state) && selectQueueCounts(state).queuedCount > 0;
+    return !state.isForeground && selectNeedsBackgroundSync(state);
   }
 
   function updateReminder(needsReminder: boolean): void {

@@ -17,6 +17,7 @@ import { refreshRegionalSettings } from "@/lib/settings/regional-settings";
 import { watchLanguage } from "@/lib/settings/watch-language";
 import type { PushChannel } from "@/lib/sync/push-channel";
 import type { SyncScheduler } from "@/lib/sync/sync-scheduler";
+import { watchBackgroundSync } from "@/lib/sync/watch-background-sync";
 import { refreshDeviceStatus } from "@/lib/tracking/device-status";
 import { createLocationRecorder } from "@/lib/tracking/record-locations";
 import { createTrackingController, type TrackingController } from "@/lib/tracking/tracking-controller";
@@ -35,6 +36,7 @@ const STATE_WATCHERS = [
   watchRejections,
   watchSessionExpiry,
   watchUnsentData,
+  watchBackgroundSync,
   watchOutboxPhotos,
 ];
 
@@ -75,6 +77,12 @@ export class AppLifecycle {
       this.runLocationTask(locations),
       LOCATION_TASK_TIMEOUT_MS,
     );
+  }
+
+  async handleBackgroundSync(): Promise<void> {
+    await this.loadApp();
+    if (this.runtime.store.getState().loadState === "loaded")
+      await this.scheduler.forceJobs(["outbox", "fixes"]);
   }
 
   async stopApp(): Promise<void> {

@@ -29,8 +29,8 @@ it.each(LANGUAGES)("has the permission texts in %s", async (language) => {
   expect(strings.match(/NS\w+UsageDescription/g)).toEqual(Object.keys(englishTexts.ios));
 });
 
-it("runs in the background only for location", async () => {
-  expect((await readPropertyList("Info.plist")).UIBackgroundModes).toEqual(["location"]);
+it("runs in the background only for location and for sending queued data", async () => {
+  expect((await readPropertyList("Info.plist")).UIBackgroundModes).toEqual(["location", "processing"]);
 });
 
 it("needs no entitlement", async () => {

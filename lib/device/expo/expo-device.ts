@@ -6,6 +6,7 @@ import { createSocketPushGateway } from "@/lib/sync/socket-push-gateway";
 import { systemClock } from "../clock";
 import type { DeviceServices } from "../device-services";
 import { appStateService } from "./app-state";
+import { backgroundSyncService } from "./background-sync";
 import { batteryService } from "./battery";
 import { fileService } from "./files";
 import { hapticsService } from "./haptics";
@@ -23,6 +24,7 @@ import { tokenStorage } from "./token-storage";
 export function createExpoDevice(serverUrl: string): DeviceServices {
   return {
     appState: appStateService,
+    backgroundSync: backgroundSyncService,
     battery: batteryService,
     clock: systemClock,
     files: fileService,

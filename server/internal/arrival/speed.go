@@ -52,8 +52,8 @@ func loadRecentSpeedsKmh(db *gorm.DB, rows []*delivery.Delivery) (map[uuid.UUID]
 	}
 	weightHours := typicalSpeedWeight.Hours()
 	speedsKmh := make(map[uuid.UUID]float64, len(rows))
-	for _, moved := range movements {
-		speedsKmh[moved.DeliveryID] = (moved.DistanceKm + typicalSpeedKmh*weightHours) / (moved.Hours + weightHours)
+	for _, truck := range movements {
+		speedsKmh[truck.DeliveryID] = (truck.DistanceKm + typicalSpeedKmh*weightHours) / (truck.Hours + weightHours)
 	}
 	return speedsKmh, nil
 }

@@ -7,6 +7,7 @@ import (
 
 	"kilopost/server/internal/geo"
 	"kilopost/server/internal/routepoint"
+	"kilopost/server/internal/tracking"
 )
 
 // timedCrossing is a border crossing of the driven track, with the times of the fixes around it.
@@ -17,7 +18,7 @@ type timedCrossing struct {
 }
 
 // findTimedCrossings reads the track and not the border points, whose arrival is recorded 30 km before the border.
-func findTimedCrossings(fixes []timedPosition, generatedPoints []routepoint.Point) []timedCrossing {
+func findTimedCrossings(fixes []tracking.Vertex, generatedPoints []routepoint.Point) []timedCrossing {
 	line := make(orb.LineString, len(fixes))
 	for index, fix := range fixes {
 		line[index] = orb.Point{fix.Lon, fix.Lat}

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"kilopost/server/internal/delivery"
+	"kilopost/server/internal/tracking"
 )
 
 type gpxDocument struct {
@@ -28,7 +29,7 @@ type gpxPoint struct {
 
 // ExportTrack returns every fix of a delivery as a GPX 1.1 track.
 func (s *Service) ExportTrack(ctx context.Context, row *delivery.Delivery) (File, error) {
-	fixes, err := loadFixes(s.db.WithContext(ctx), row.ID)
+	fixes, err := tracking.LoadVertices(s.db.WithContext(ctx), row.ID)
 	if err != nil {
 		return File{}, err
 	}

@@ -3,9 +3,7 @@ package report
 import (
 	"context"
 	"fmt"
-	"time"
 
-	"github.com/google/uuid"
 	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 
@@ -26,11 +24,6 @@ type trip struct {
 	photoMessages   []apitypes.ChatMessage
 	track           []apitypes.TrackSegment
 	crossings       []timedCrossing
-}
-
-type timedPosition struct {
-	Lon, Lat float64
-	At       time.Time
 }
 
 // RenderTripReport returns the PDF report of a delivery in any status.
@@ -81,22 +74,12 @@ func (t *trip) loadHistory(db *gorm.DB) (err error) {
 	if t.statusChanges, err = delivery.LoadStatusChanges(db, t.header.ID); err != nil {
 		return err
 	}
-	if t.track, err = tracking.LoadTrack(db, t.header.ID); err != nil {
-		return err
-	}
 	err = db.Order("sequence").Find(&t.photoMessages, "delivery_id = ? AND image_url IS NOT NULL", t.header.ID).Error
 	if err != nil {
 		return fmt.Errorf("load chat photos of delivery %s: %w", t.header.ID, err)
 	}
-	fixes, err := loadFixes(db, t.header.ID)
+	fixes, err := tracking.LoadVertices(db, t.header.ID)
+	t.track = tracking.BuildSegments(fixes)
 	t.crossings = findTimedCrossings(fixes, t.generatedPoints)
 	return err
-}
-
-func loadFixes(db *gorm.DB, deliveryID uuid.UUID) ([]timedPosition, error) {
-	var fixes []timedPosition
-	if err := tracking.SelectFixes(db, deliveryID).Select("lon, lat, at").Scan(&fixes).Error; err != nil {
-		return nil, fmt.Errorf("load fixes of delivery %s: %w", deliveryID, err)
-	}
-	return fixes, nil
 }

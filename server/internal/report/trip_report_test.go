@@ -11,6 +11,7 @@ import (
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/i18n"
+	"kilopost/server/internal/tracking"
 )
 
 func TestReportPrintsUserText(t *testing.T) {
@@ -80,9 +81,9 @@ func TestWaitingTimeAtTheLastStopEndsAtUnloading(t *testing.T) {
 
 func TestBorderCrossingHasTheTimeOfTheFixAtTheBorder(t *testing.T) {
 	// The truck drives 0.02° west each minute, and so reaches the Oder at 14.58° in its 21st minute.
-	fixes := make([]timedPosition, 50)
+	fixes := make([]tracking.Vertex, 50)
 	for minute := range fixes {
-		fixes[minute] = timedPosition{Lon: 15 - 0.02*float64(minute), Lat: 52.315, At: *addMinutes(minute)}
+		fixes[minute] = tracking.Vertex{Lon: 15 - 0.02*float64(minute), Lat: 52.315, At: *addMinutes(minute)}
 	}
 	content := createTrip()
 	content.crossings = findTimedCrossings(fixes, nil)
@@ -92,7 +93,7 @@ func TestBorderCrossingHasTheTimeOfTheFixAtTheBorder(t *testing.T) {
 
 func TestBorderCrossingDuringAGapHasATimeRange(t *testing.T) {
 	content := createTrip()
-	content.crossings = findTimedCrossings([]timedPosition{{15, 52.3, tripStart}, {14, 52.3, *addMinutes(50)}}, nil)
+	content.crossings = findTimedCrossings([]tracking.Vertex{{Lon: 15, Lat: 52.3, At: tripStart}, {Lon: 14, Lat: 52.3, At: *addMinutes(50)}}, nil)
 
 	expected := "After 4 Jan 2027, 06:00 UTC|and before 4 Jan 2027, 06:50 UTC"
 	assert.Contains(t, renderText(t, content, nil, englishLocale), expected)

@@ -48,11 +48,11 @@ func (s *Service) AddPointsAhead(ctx context.Context) error {
 	}
 	var deliveryIDs []uuid.UUID
 	candidates := map[uuid.UUID][]routepoint.Point{}
-	for _, moved := range movements {
-		origin, position := orb.Point{moved.OriginLon, moved.OriginLat}, orb.Point{moved.LastLon, moved.LastLat}
+	for _, truck := range movements {
+		origin, position := orb.Point{truck.OriginLon, truck.OriginLat}, orb.Point{truck.LastLon, truck.LastLat}
 		if geo.CalculateDistanceM(origin, position) >= minHeadingBaselineM {
-			deliveryIDs = append(deliveryIDs, moved.DeliveryID)
-			candidates[moved.DeliveryID] = routepoint.FindAhead(position, geo.CalculateBearing(origin, position))
+			deliveryIDs = append(deliveryIDs, truck.DeliveryID)
+			candidates[truck.DeliveryID] = routepoint.FindAhead(position, geo.CalculateBearing(origin, position))
 		}
 	}
 	return s.deliveries.ApplySystemChanges(ctx, deliveryIDs, lookaheadChunkSize, func(changes ...*delivery.Change) error {

@@ -2,6 +2,7 @@ package tracking
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -31,7 +32,8 @@ type trackCursor struct {
 	Version int
 }
 
-type vertex struct {
+// Vertex is the part of a fix that a drawn or exported track needs.
+type Vertex struct {
 	ClientID uuid.UUID
 	At       time.Time
 	Lat, Lon float64
@@ -54,7 +56,7 @@ func (s *Service) GetTrack(
 	if isExtension {
 		query = query.Where("(at, client_id) >= (?, ?)", known.At, known.ClientID)
 	}
-	vertices, err := loadVertices(query, deliveryID)
+	vertices, err := LoadVertices(query, deliveryID)
 	if err != nil {
 		return apitypes.Track{}, err
 	}
@@ -64,27 +66,32 @@ func (s *Service) GetTrack(
 		next.At, next.ClientID = last.At, last.ClientID
 	}
 	return apitypes.Track{
-		Segments: buildSegments(vertices), Cursor: pagination.EncodeCursor(next), ReplacesPrevious: !isExtension,
+		Segments: BuildSegments(vertices), Cursor: pagination.EncodeCursor(next), ReplacesPrevious: !isExtension,
 	}, nil
 }
 
-// LoadTrack returns the whole simplified track of a delivery.
-func LoadTrack(db *gorm.DB, deliveryID uuid.UUID) ([]apitypes.TrackSegment, error) {
-	vertices, err := loadVertices(db, deliveryID)
-	return buildSegments(vertices), err
-}
-
-func loadVertices(db *gorm.DB, deliveryID uuid.UUID) ([]vertex, error) {
-	var vertices []vertex
-	if err := SelectFixes(db, deliveryID).Find(&vertices).Error; err != nil {
+// LoadVertices returns the fixes of a delivery in track order. It scans them itself, because GORM's reflection
+// would dominate the time of a long track.
+func LoadVertices(db *gorm.DB, deliveryID uuid.UUID) (vertices []Vertex, err error) {
+	rows, err := SelectFixes(db, deliveryID).Select("client_id, at, lat, lon").Rows()
+	if err != nil {
 		return nil, fmt.Errorf("load track of delivery %s: %w", deliveryID, err)
 	}
-	return vertices, nil
+	defer func() { err = errors.Join(err, rows.Close()) }()
+	var fix Vertex
+	for rows.Next() {
+		if err := rows.Scan(&fix.ClientID, &fix.At, &fix.Lat, &fix.Lon); err != nil {
+			return nil, fmt.Errorf("scan fix %d of delivery %s: %w", len(vertices), deliveryID, err)
+		}
+		vertices = append(vertices, fix)
+	}
+	return vertices, rows.Err()
 }
 
-func buildSegments(vertices []vertex) []apitypes.TrackSegment {
+// BuildSegments splits a track at its gaps, and simplifies each part.
+func BuildSegments(vertices []Vertex) []apitypes.TrackSegment {
 	segments := []apitypes.TrackSegment{}
-	appendSegment := func(run []vertex, isGap bool) {
+	appendSegment := func(run []Vertex, isGap bool) {
 		if len(run) > 1 {
 			segments = append(segments, apitypes.TrackSegment{
 				Coordinates: geo.ConvertToCoordinates(simplifyRun(run)), IsGap: isGap,
@@ -104,7 +111,7 @@ func buildSegments(vertices []vertex) []apitypes.TrackSegment {
 	return segments
 }
 
-func simplifyRun(run []vertex) orb.LineString {
+func simplifyRun(run []Vertex) orb.LineString {
 	line := make(orb.LineString, len(run))
 	for index, fix := range run {
 		line[index] = orb.Point{fix.Lon, fix.Lat}

@@ -47,7 +47,8 @@ RETURNS SETOF deliveries LANGUAGE sql AS $$
         INSERT INTO position_fixes
             (delivery_id, client_id, driver_id, at, lat, lon, speed_kmh, heading, accuracy_m, segment_cm)
         SELECT id, md5(id::text || step)::uuid, driver_id, last_at + step * interval '10 seconds',
-            calculate_road_lat(seed, step) + random() / 10000, calculate_road_lon(seed, step) + random() / 10000,
+            round(calculate_road_lat(seed, step) * 1e6 + random() * 100) / 1e6,
+            round(calculate_road_lon(seed, step) * 1e6 + random() * 100) / 1e6,
             70 + random() * 20, random() * 360, 3 + random() * 20, CASE WHEN step = 1 - fix_count THEN 0 ELSE 25000 END
         FROM (SELECT *, generate_series(1 - fix_count, 0) AS step FROM trips) AS steps
     ), inserted_routes AS (

@@ -65,10 +65,14 @@ linters:
             - kilopost/server/internal/geo
             - kilopost/server/internal/i18n
             - kilopost/server/internal/pagination
+            - kilopost/server/internal/usertext
         base-layer:
           list-mode: lax
           files:
-            ["**/internal/{apitypes,apperror,config,database,geo,i18n,pagination,validation}/**", "!$test"]
+            [
+              "**/internal/{apitypes,apperror,config,database,geo,i18n,pagination,usertext,validation}/**",
+              "!$test",
+            ]
           deny:
             - { pkg: kilopost/server/internal, desc: it is above the base layer }
           allow:

@@ -10,6 +10,7 @@ import (
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/mail"
+	"kilopost/server/internal/usertext"
 )
 
 // phonePattern matches 5 to 17 digits with the separators that people type: "+49 (0)30 / 123-456".
@@ -35,11 +36,7 @@ func buildUser(role apitypes.Role, rawEmail, rawName string, language *apitypes.
 }
 
 func normalizeDisplayName(rawName string) (string, error) {
-	displayName := collapseWhitespace(rawName)
-	if displayName == "" {
-		return "", apperror.New(apitypes.ErrorCodeInvalidRequest, "displayName is blank").WithField("/displayName")
-	}
-	return displayName, nil
+	return usertext.TrimRequired(usertext.CollapseWhitespace(rawName), "/displayName")
 }
 
 // normalizePhone keeps the grouping of rawPhone, and returns nil for a missing or blank number.
@@ -47,7 +44,7 @@ func normalizePhone(rawPhone *string) (*string, error) {
 	if rawPhone == nil {
 		return nil, nil
 	}
-	phone := collapseWhitespace(strings.Map(normalizePhoneCharacter, *rawPhone))
+	phone := usertext.CollapseWhitespace(strings.Map(normalizePhoneCharacter, *rawPhone))
 	if phone == "" {
 		return nil, nil
 	}
@@ -68,8 +65,4 @@ func normalizePhoneCharacter(character rune) rune {
 	default:
 		return character
 	}
-}
-
-func collapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

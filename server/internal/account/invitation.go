@@ -12,6 +12,7 @@ import (
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
+	"kilopost/server/internal/database"
 	"kilopost/server/internal/mail"
 )
 
@@ -52,7 +53,7 @@ func (s *Service) InviteOperator(
 }
 
 func upsertInvitee(tx *gorm.DB, invitee *user) error {
-	existing, err := findUser(withRowLock(tx), "email = ? AND password_hash IS NULL", invitee.Email)
+	existing, err := findUser(database.WithRowLock(tx), "email = ? AND password_hash IS NULL", invitee.Email)
 	if err != nil {
 		return err
 	}
@@ -85,7 +86,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, acceptance apitypes.Invi
 	}
 	var activated user
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		invitee, err := findUser(withRowLock(tx),
+		invitee, err := findUser(database.WithRowLock(tx),
 			"state = ? AND id IN (SELECT user_id FROM invitations WHERE token_hash = ? AND expires_at > ?)",
 			apitypes.UserStateInvited, hashToken(acceptance.Token), s.clock.Now())
 		if err != nil {

@@ -7,6 +7,7 @@ import (
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
+	"kilopost/server/internal/database"
 	"kilopost/server/internal/mail"
 )
 
@@ -110,7 +111,7 @@ func (s *Service) startVerifiedSession(ctx context.Context, verified user) (crea
 // lockVerifiedUser fails unless the user is active and still has the password that was verified. bcrypt runs
 // outside the transaction, so a reset or deactivation can commit in between.
 func lockVerifiedUser(tx *gorm.DB, verified user) error {
-	locked, err := findUser(withRowLock(tx), "id = ? AND password_hash = ?", verified.ID, verified.PasswordHash)
+	locked, err := findUser(database.WithRowLock(tx), "id = ? AND password_hash = ?", verified.ID, verified.PasswordHash)
 	switch {
 	case err != nil:
 		return err

@@ -20,7 +20,7 @@ const (
 	maxPasswordBytes = 72
 )
 
-// passwordHasher runs bcrypt on NFC-normalized passwords. It leaves one core free, so that a burst of sign-ins
+// passwordHasher runs bcrypt on NFC-normalized passwords. It leaves one CPU core free, so that a burst of sign-ins
 // does not delay fixes.
 type passwordHasher struct {
 	cost  int

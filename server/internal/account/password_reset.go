@@ -7,9 +7,7 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"math/big"
-	"strings"
 	"time"
-	"unicode"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -17,7 +15,9 @@ import (
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
+	"kilopost/server/internal/database"
 	"kilopost/server/internal/mail"
+	"kilopost/server/internal/usertext"
 )
 
 const (
@@ -47,7 +47,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, rawEmail, clientIP s
 		return err
 	}
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		owner, err := findUser(withRowLock(tx), "email = ? AND state = ?", email, apitypes.UserStateActive)
+		owner, err := findUser(database.WithRowLock(tx), "email = ? AND state = ?", email, apitypes.UserStateActive)
 		if err != nil || owner == nil {
 			return err
 		}
@@ -68,7 +68,7 @@ func (s *Service) issueResetCode(tx *gorm.DB, owner user) error {
 	return s.outbox.Enqueue(tx, mail.NewPasswordResetMessage(owner.toRecipient(), code, ResetCodeLifetime))
 }
 
-// ConfirmPasswordReset consumes the code, sets the password, revokes every session and lifts a sign-in limit.
+// ConfirmPasswordReset consumes the code, sets the password, revokes every session and resets the sign-in limit.
 func (s *Service) ConfirmPasswordReset(
 	ctx context.Context, confirmation apitypes.PasswordResetConfirmation, clientIP string,
 ) error {
@@ -119,9 +119,8 @@ func (s *Service) findResetCodeOwner(db *gorm.DB, email, code string) (uuid.UUID
 
 // hashResetCode ignores spaces and hyphens. The hash is keyed, because 8 digits are easy to enumerate.
 func (s *Service) hashResetCode(code string) []byte {
-	isSeparator := func(character rune) bool { return unicode.In(character, unicode.White_Space, unicode.Pd, unicode.Cf) }
 	digest := hmac.New(sha256.New, s.secret)
-	digest.Write([]byte("reset code " + strings.Join(strings.FieldsFunc(code, isSeparator), "")))
+	digest.Write([]byte("reset code " + usertext.RemoveSeparators(code)))
 	return digest.Sum(nil)
 }
 

@@ -37,7 +37,7 @@ type Service struct {
 	monitor   *sessionMonitor
 }
 
-// NewService returns a service that learns of other replicas' revocations through options.Listener.
+// NewService returns a service that receives other replicas' revocations through options.Listener.
 func NewService(options Options) (*Service, error) {
 	monitor, err := newSessionMonitor(options.DB, options.Clock)
 	if err != nil {

@@ -31,7 +31,7 @@ type sessionWatcher struct {
 	onRevoked func()
 }
 
-// sessionMonitor caches which sessions exist, so that a request needs no query, and tells watchers of revocations.
+// sessionMonitor caches which sessions exist, so that a request needs no query, and notifies watchers of revocations.
 type sessionMonitor struct {
 	db    *gorm.DB
 	clock clockwork.Clock

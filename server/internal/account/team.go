@@ -10,6 +10,7 @@ import (
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
+	"kilopost/server/internal/database"
 	"kilopost/server/internal/pagination"
 )
 
@@ -49,7 +50,7 @@ func (s *Service) DeactivateUser(ctx context.Context, userID uuid.UUID) (apitype
 		if err := rejectLastOperator(tx, userID); err != nil {
 			return err
 		}
-		_, err := getUser(withRowLock(tx), userID)
+		_, err := getUser(database.WithRowLock(tx), userID)
 		if err != nil {
 			return err
 		}
@@ -64,7 +65,7 @@ func (s *Service) DeactivateUser(ctx context.Context, userID uuid.UUID) (apitype
 // rejectLastOperator locks every active operator, so that two of them cannot deactivate each other.
 func rejectLastOperator(tx *gorm.DB, userID uuid.UUID) error {
 	var operatorIDs []uuid.UUID
-	err := selectUsers(withRowLock(tx)).Where("role = ? AND state = ?", apitypes.RoleOperator, apitypes.UserStateActive).
+	err := selectUsers(database.WithRowLock(tx)).Where("role = ? AND state = ?", apitypes.RoleOperator, apitypes.UserStateActive).
 		Order("id").Pluck("id", &operatorIDs).Error
 	if err != nil {
 		return fmt.Errorf("lock active operators: %w", err)
@@ -79,7 +80,7 @@ func rejectLastOperator(tx *gorm.DB, userID uuid.UUID) error {
 func (s *Service) ReactivateUser(ctx context.Context, userID uuid.UUID) (apitypes.User, error) {
 	var reactivated user
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		current, err := getUser(withRowLock(tx), userID)
+		current, err := getUser(database.WithRowLock(tx), userID)
 		if err != nil {
 			return err
 		}

@@ -66,7 +66,7 @@ func FindRecipient(db *gorm.DB, userID uuid.UUID) (*mail.Recipient, error) {
 // LockActiveUser serializes tx with the user's other locking transactions, deactivation and deletion included.
 // It fails with unauthorized unless the user is active.
 func LockActiveUser(tx *gorm.DB, userID uuid.UUID) error {
-	found, err := findUser(withRowLock(tx), "id = ? AND state = ?", userID, apitypes.UserStateActive)
+	found, err := findUser(database.WithRowLock(tx), "id = ? AND state = ?", userID, apitypes.UserStateActive)
 	if err == nil && found == nil {
 		return apperror.New(apitypes.ErrorCodeUnauthorized, "user %s is not active", userID)
 	}
@@ -75,10 +75,6 @@ func LockActiveUser(tx *gorm.DB, userID uuid.UUID) error {
 
 func selectUsers(db *gorm.DB) *gorm.DB {
 	return db.Model(&user{}).Where("state <> ?", stateDeleted)
-}
-
-func withRowLock(tx *gorm.DB) *gorm.DB {
-	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"})
 }
 
 // findUser returns the user that matches condition, or nil.
@@ -101,7 +97,7 @@ func getUser(db *gorm.DB, userID uuid.UUID) (user, error) {
 		return user{}, err
 	}
 	if found == nil {
-		return user{}, apperror.New(apitypes.ErrorCodeNotFound, "user %s does not exist", userID)
+		return user{}, apperror.NewNotFound("user", userID)
 	}
 	return *found, nil
 }

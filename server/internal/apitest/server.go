@@ -23,7 +23,7 @@ import (
 	"kilopost/server/internal/httpapi"
 )
 
-// Asynchronous results are awaited for WaitTimeout, which is generous so that a loaded machine fails no test.
+// Asynchronous results are awaited for WaitTimeout, which is long so that a loaded machine fails no test.
 const (
 	WaitTimeout  = 30 * time.Second
 	PollInterval = 10 * time.Millisecond

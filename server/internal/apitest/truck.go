@@ -46,7 +46,7 @@ func (t *Truck) Drive(duration time.Duration, speedKmh float64) []apitypes.FixIn
 	fixes := make([]apitypes.FixInput, duration/FixInterval)
 	for index := range fixes {
 		t.clock.Advance(FixInterval)
-		t.Position = geo.CalculateDestination(t.Position, t.Heading, speedKmh*1000*FixInterval.Hours())
+		t.Position = geo.CalculateDestination(t.Position, t.Heading, speedKmh*geo.MetersPerKilometer*FixInterval.Hours())
 		fixes[index] = NewFix(t.Position, t.clock.Now())
 		fixes[index].SpeedKmh, fixes[index].Heading = &speedKmh, new(t.Heading)
 	}

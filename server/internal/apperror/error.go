@@ -5,6 +5,9 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
 	"kilopost/server/internal/apitypes"
 )
 
@@ -23,6 +26,24 @@ type Error struct {
 // New returns an error with code and a formatted detail.
 func New(code apitypes.ErrorCode, format string, args ...any) *Error {
 	return &Error{Code: code, Detail: fmt.Sprintf(format, args...)}
+}
+
+// NewInvalidField returns invalid_request for the JSON pointer or parameter name field, which starts the detail.
+func NewInvalidField(field, format string, args ...any) *Error {
+	return New(apitypes.ErrorCodeInvalidRequest, "%s %s", field, fmt.Sprintf(format, args...)).WithField(field)
+}
+
+// NewNotFound returns not_found for the resource with id.
+func NewNotFound(resource string, id uuid.UUID) *Error {
+	return New(apitypes.ErrorCodeNotFound, "%s %s does not exist", resource, id)
+}
+
+// WrapLookupError converts the error of a query for one resource: a missing row becomes not_found.
+func WrapLookupError(err error, resource string, id uuid.UUID) error {
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return NewNotFound(resource, id)
+	}
+	return fmt.Errorf("load %s %s: %w", resource, id, err)
 }
 
 // WithField names the invalid value.

@@ -13,7 +13,9 @@ import (
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/delivery"
+	"kilopost/server/internal/pagination"
 	"kilopost/server/internal/photo"
+	"kilopost/server/internal/usertext"
 )
 
 // maxTextLength counts Unicode code points, as the app and the desk do.
@@ -39,7 +41,7 @@ func NewService(db *gorm.DB, deliveries *delivery.Service) *Service {
 func (s *Service) SendMessage(
 	ctx context.Context, principal account.Principal, deliveryID uuid.UUID, input apitypes.MessageCommand,
 ) (apitypes.ChatMessage, error) {
-	input.Text = delivery.TrimOptionalText(input.Text)
+	input.Text = usertext.TrimOptional(input.Text)
 	command := delivery.Command{Principal: principal, DeliveryID: deliveryID, ClientID: input.ClientID, Operation: "message"}
 	return delivery.RunCommand(ctx, s.deliveries, command, func(change *delivery.Change) (apitypes.ChatMessage, error) {
 		if err := admitMessage(change, input); err != nil {
@@ -58,7 +60,7 @@ func (s *Service) ListMessages(
 	}
 	query := s.db.WithContext(ctx).Select("chat_messages.*, users.display_name AS sender_name").
 		Joins("JOIN users ON users.id = sender_id").Where("delivery_id = ?", deliveryID)
-	messages, nextCursor, err := delivery.LoadSequencePage(query, params.Cursor, params.Limit,
+	messages, nextCursor, err := pagination.LoadSequencePage(query, params.Cursor, params.Limit,
 		func(message apitypes.ChatMessage) int64 { return message.Sequence })
 	return apitypes.ChatMessagePage{Items: messages, NextCursor: nextCursor}, err
 }

@@ -19,9 +19,9 @@ func (s *Service) MarkRead(ctx context.Context, principal account.Principal, del
 			return err
 		}
 		if principal.IsOperator() {
-			return moveOperatorMark(change, min(sequence, visibleSequence))
+			return advanceOperatorMark(change, min(sequence, visibleSequence))
 		}
-		return moveDriverMark(change, min(sequence, visibleSequence))
+		return advanceDriverMark(change, min(sequence, visibleSequence))
 	})
 }
 
@@ -38,7 +38,7 @@ func findLastVisibleSequence(change *delivery.Change) (int64, error) {
 	return sequence, nil
 }
 
-func moveDriverMark(change *delivery.Change, sequence int64) error {
+func advanceDriverMark(change *delivery.Change, sequence int64) error {
 	if sequence <= change.Delivery.DriverReadSequence {
 		return nil
 	}
@@ -46,7 +46,7 @@ func moveDriverMark(change *delivery.Change, sequence int64) error {
 	return change.SaveHeader("driver_read_sequence")
 }
 
-func moveOperatorMark(change *delivery.Change, sequence int64) error {
+func advanceOperatorMark(change *delivery.Change, sequence int64) error {
 	row := change.Delivery
 	if sequence <= row.OperatorReadSequence {
 		return nil

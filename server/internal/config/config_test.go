@@ -11,7 +11,7 @@ import (
 	"kilopost/server/internal/config"
 )
 
-func loadWith(overrides map[string]string) (config.Config, error) {
+func loadWithOverrides(overrides map[string]string) (config.Config, error) {
 	environment := map[string]string{
 		"DATABASE_URL": "postgres://localhost/kilopost",
 		"REDIS_URL":    "redis://localhost:6379",
@@ -44,21 +44,21 @@ func TestErrorNamesAnInvalidSetting(t *testing.T) {
 		"TRUSTED_PROXIES":    "10.0.0.1,proxy",
 		"WEATHER_URL":        "ftp://example.com",
 	} {
-		_, err := loadWith(map[string]string{"SMTP_URL": "smtp://localhost", name: value})
+		_, err := loadWithOverrides(map[string]string{"SMTP_URL": "smtp://localhost", name: value})
 
 		assert.ErrorContains(t, err, name)
 	}
 }
 
 func TestErrorOmitsThePasswordOfAnInvalidURL(t *testing.T) {
-	_, err := loadWith(map[string]string{"SMTP_URL": "smtp://user:top%secret@example.com"})
+	_, err := loadWithOverrides(map[string]string{"SMTP_URL": "smtp://user:top%secret@example.com"})
 
 	require.Error(t, err)
 	assert.NotContains(t, err.Error(), "secret")
 }
 
 func TestSpacesAndTrailingSlashesAreIgnored(t *testing.T) {
-	settings, err := loadWith(map[string]string{
+	settings, err := loadWithOverrides(map[string]string{
 		"PUBLIC_URL":      "https://kilopost.example/",
 		"ALLOWED_ORIGINS": "https://a.example/, http://localhost:5173,",
 		"TRUSTED_PROXIES": "10.0.0.0/8, ::1",
@@ -71,7 +71,7 @@ func TestSpacesAndTrailingSlashesAreIgnored(t *testing.T) {
 }
 
 func TestPublicURLAndSenderDefaultToTheListeningAddress(t *testing.T) {
-	settings, err := loadWith(map[string]string{"HTTP_ADDRESS": ":9000"})
+	settings, err := loadWithOverrides(map[string]string{"HTTP_ADDRESS": ":9000"})
 
 	require.NoError(t, err)
 	assert.Equal(t, "http://localhost:9000", settings.PublicURL)

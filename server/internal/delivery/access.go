@@ -2,8 +2,6 @@ package delivery
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -94,7 +92,7 @@ func (d *Delivery) requireNotStarted() error {
 func loadDelivery(db *gorm.DB, deliveryID uuid.UUID) (*Delivery, error) {
 	var row Delivery
 	if err := db.Take(&row, "id = ?", deliveryID).Error; err != nil {
-		return nil, WrapLookupError(err, "delivery", deliveryID)
+		return nil, apperror.WrapLookupError(err, "delivery", deliveryID)
 	}
 	return &row, nil
 }
@@ -122,21 +120,9 @@ func findFormerAssignment(db *gorm.DB, row *Delivery, principal account.Principa
 	var former Assignment
 	err := db.Last(&former, "delivery_id = ? AND driver_id = ? AND ended_at IS NOT NULL", row.ID, principal.UserID).Error
 	if err != nil {
-		return nil, WrapLookupError(err, "delivery", row.ID)
+		return nil, apperror.WrapLookupError(err, "delivery", row.ID)
 	}
 	return &former, nil
-}
-
-// WrapLookupError converts the error of a query for one resource: a missing row becomes not_found.
-func WrapLookupError(err error, resource string, id uuid.UUID) error {
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return newNotFoundError(resource, id)
-	}
-	return fmt.Errorf("load %s %s: %w", resource, id, err)
-}
-
-func newNotFoundError(resource string, id uuid.UUID) error {
-	return apperror.New(apitypes.ErrorCodeNotFound, "%s %s does not exist", resource, id)
 }
 
 func newAssignmentEndedError(former *Assignment) error {

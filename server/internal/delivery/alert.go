@@ -2,14 +2,13 @@ package delivery
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/pagination"
 )
 
@@ -25,7 +24,7 @@ func (s *Service) RecordAlert(
 	command := Command{Principal: principal, DeliveryID: deliveryID, ClientID: input.ClientID, Operation: "alert"}
 	return RunCommand(ctx, s, command, func(change *Change) (apitypes.AlertEvent, error) {
 		if input.Type == apitypes.AlertTypeStatus || input.Type == apitypes.AlertTypeProblem {
-			return apitypes.AlertEvent{}, newInvalidFieldError("/type", "is %s, which only the server raises", input.Type)
+			return apitypes.AlertEvent{}, apperror.NewInvalidField("/type", "is %s, which only the server raises", input.Type)
 		}
 		if err := change.AdmitRecord(input.OccurredAt); err != nil {
 			return apitypes.AlertEvent{}, err
@@ -42,7 +41,7 @@ func (s *Service) ListAlerts(
 		return apitypes.AlertEventPage{}, err
 	}
 	query := s.db.WithContext(ctx).Where("delivery_id = ? AND name = ?", deliveryID, apitypes.DeliveryEventNameAlertNew)
-	rows, nextCursor, err := LoadSequencePage(query, params.Cursor, params.Limit, func(row eventRow) int64 {
+	rows, nextCursor, err := pagination.LoadSequencePage(query, params.Cursor, params.Limit, func(row eventRow) int64 {
 		return row.Payload.Sequence
 	})
 	alerts := make([]apitypes.AlertEvent, len(rows))
@@ -50,24 +49,6 @@ func (s *Service) ListAlerts(
 		alerts[index] = *row.Payload.Alert
 	}
 	return apitypes.AlertEventPage{Items: alerts, NextCursor: nextCursor}, err
-}
-
-// LoadSequencePage returns a page of the rows of query by descending event sequence, and the next page's cursor.
-func LoadSequencePage[Row any](query *gorm.DB, cursor *string, limit *int, getSequence func(Row) int64) ([]Row, *string, error) {
-	beforeSequence, err := pagination.DecodeCursor[int64](cursor)
-	if err != nil {
-		return nil, nil, err
-	}
-	if beforeSequence != nil {
-		query = query.Where("sequence < ?", *beforeSequence)
-	}
-	var rows []Row
-	pageSize := pagination.ResolveLimit(limit)
-	if err := query.Order("sequence DESC").Limit(pageSize + 1).Find(&rows).Error; err != nil {
-		return nil, nil, fmt.Errorf("load page of %T: %w", rows, err)
-	}
-	rows, nextCursor := pagination.SplitPage(rows, pageSize, getSequence)
-	return rows, nextCursor, nil
 }
 
 func (c *Change) appendAlert(input apitypes.AlertCommand) apitypes.AlertEvent {

@@ -55,7 +55,7 @@ func (c *Change) LoadRecordingPeriods() ([]RecordingPeriod, error) {
 			}
 			periods = append(periods, RecordingPeriod{after: releasedAt, until: until})
 		}
-		if getValue(assignment.EndReason) == apitypes.AssignmentEndReasonReleased {
+		if getValueOrZero(assignment.EndReason) == apitypes.AssignmentEndReasonReleased {
 			releasedAt = *assignment.EndedAt
 		}
 	}

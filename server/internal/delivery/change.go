@@ -7,15 +7,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/database"
 )
-
-// This lock strength does not block inserts of rows that reference the delivery.
-const lockStrength = "NO KEY UPDATE"
 
 // Change is a write to one delivery, whose row Tx has locked.
 type Change struct {
@@ -53,7 +49,7 @@ func (s *Service) ApplyChange(
 }
 
 func (s *Service) beginChange(tx *gorm.DB, principal account.Principal, deliveryID uuid.UUID) (*Change, error) {
-	row, err := loadDelivery(tx.Clauses(clause.Locking{Strength: lockStrength}), deliveryID)
+	row, err := loadDelivery(database.WithRowLock(tx), deliveryID)
 	if err != nil {
 		return nil, err
 	}

@@ -49,7 +49,7 @@ func (s *Service) SetChecklistItem(
 		}
 		index := slices.IndexFunc(items, func(item checklistItem) bool { return item.ID == itemID })
 		if index < 0 {
-			return apitypes.ChecklistItem{}, newNotFoundError("checklist item", itemID)
+			return apitypes.ChecklistItem{}, apperror.NewNotFound("checklist item", itemID)
 		}
 		if err := change.applyChecklistCommand(&items[index], input); err != nil {
 			return apitypes.ChecklistItem{}, err

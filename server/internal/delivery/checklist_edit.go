@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/usertext"
 )
 
 // replaceChecklist makes inputs the checklist. An input with the ID of an existing item keeps that item's state.
@@ -32,16 +33,16 @@ func (c *Change) buildChecklist(previous []checklistItem, inputs []apitypes.Chec
 	}
 	items := make([]checklistItem, len(inputs))
 	for index, input := range inputs {
-		label, err := TrimRequiredText(input.Label, fmt.Sprintf("/checklist/%d/label", index))
+		label, err := usertext.TrimRequired(input.Label, fmt.Sprintf("/checklist/%d/label", index))
 		if err != nil {
 			return nil, err
 		}
-		item, exists := unmatched[getValue(input.ID)]
+		item, exists := unmatched[getValueOrZero(input.ID)]
 		if !exists {
 			item = checklistItem{ID: uuid.New(), DeliveryID: c.Delivery.ID, RequiredSince: c.Now}
 		}
 		delete(unmatched, item.ID)
-		requiresPhoto := getValue(input.RequiresPhoto)
+		requiresPhoto := getValueOrZero(input.RequiresPhoto)
 		if requiresPhoto && !item.RequiresPhoto && item.PhotoURL == nil {
 			item.RequiredSince, item.DoneAt = c.Now, nil
 		}

@@ -11,14 +11,13 @@ import (
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/mail"
+	"kilopost/server/internal/usertext"
 )
 
 const generatedCodeLength = 8
 
 var (
 	codePattern = regexp.MustCompile(`^[A-Z0-9]{6,12}$`)
-	// Mail and messaging apps add typographic dashes, no-break spaces and invisible marks to a copied code.
-	codeSeparatorPattern = regexp.MustCompile(`[\s\p{Z}\p{Pd}\p{Cf}]`)
 	// These letters are confused with 8, 1, 0, 5, V and 2.
 	lookalikePattern = regexp.MustCompile(`[BILOSUZ]`)
 )
@@ -45,12 +44,12 @@ func (s *Service) EmailCode(ctx context.Context, deliveryID uuid.UUID, email str
 }
 
 func normalizeCode(code string) string {
-	return strings.ToUpper(codeSeparatorPattern.ReplaceAllString(code, ""))
+	return strings.ToUpper(usertext.RemoveSeparators(code))
 }
 
 // resolveCode returns the normalized form of the operator's own code, or a generated code when input is blank.
 func resolveCode(input *string) (string, error) {
-	if TrimOptionalText(input) == nil {
+	if usertext.TrimOptional(input) == nil {
 		return generateCode(), nil
 	}
 	code := normalizeCode(*input)

@@ -12,17 +12,18 @@ import (
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/database"
+	"kilopost/server/internal/usertext"
 )
 
 // Create stores a delivery with its checklist, route line and points, and returns its ID.
 func (s *Service) Create(ctx context.Context, principal account.Principal, input apitypes.DeliveryInput) (uuid.UUID, error) {
-	title, err := TrimRequiredText(input.Title, "/title")
+	title, err := usertext.TrimRequired(input.Title, "/title")
 	if err != nil {
 		return uuid.Nil, err
 	}
 	now := database.GetCurrentTime(s.clock)
 	row := &Delivery{
-		ID: uuid.New(), Title: title, VehiclePlate: TrimOptionalText(input.VehiclePlate), OperatorID: principal.UserID,
+		ID: uuid.New(), Title: title, VehiclePlate: usertext.TrimOptional(input.VehiclePlate), OperatorID: principal.UserID,
 		CreatedAt: now, Status: apitypes.DeliveryStatusAssigned, StatusSince: now,
 	}
 	return row.ID, s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
@@ -67,7 +68,7 @@ func insertDelivery(tx *gorm.DB, row *Delivery, codeInput *string) error {
 			return fmt.Errorf("insert delivery %s: %w", row.ID, insert.Error)
 		case insert.RowsAffected > 0:
 			return nil
-		case TrimOptionalText(codeInput) != nil:
+		case usertext.TrimOptional(codeInput) != nil:
 			return apperror.New(apitypes.ErrorCodeCodeTaken, "another delivery has code %s", code).WithField("/code")
 		}
 	}
@@ -78,14 +79,14 @@ func (c *Change) updateTitleAndPlate(update apitypes.DeliveryUpdate) error {
 		return nil
 	}
 	if update.Title != nil {
-		title, err := TrimRequiredText(*update.Title, "/title")
+		title, err := usertext.TrimRequired(*update.Title, "/title")
 		if err != nil {
 			return err
 		}
 		c.Delivery.Title = title
 	}
 	if update.VehiclePlate != nil {
-		c.Delivery.VehiclePlate = TrimOptionalText(update.VehiclePlate)
+		c.Delivery.VehiclePlate = usertext.TrimOptional(update.VehiclePlate)
 	}
 	return c.SaveHeader("title", "vehicle_plate")
 }

@@ -46,7 +46,7 @@ func (s *Service) ListPast(
 func BuildHeaders(db *gorm.DB, rows []Delivery) ([]apitypes.DeliveryHeader, error) {
 	userIDs := make([]uuid.UUID, 0, 2*len(rows))
 	for _, row := range rows {
-		userIDs = append(userIDs, row.OperatorID, getValue(row.DriverID))
+		userIDs = append(userIDs, row.OperatorID, getValueOrZero(row.DriverID))
 	}
 	contacts, err := account.FindContacts(db, userIDs...)
 	if err != nil {
@@ -57,7 +57,7 @@ func BuildHeaders(db *gorm.DB, rows []Delivery) ([]apitypes.DeliveryHeader, erro
 		headers[index] = apitypes.DeliveryHeader{
 			ID: row.ID, Code: row.Code, Title: row.Title, VehiclePlate: row.VehiclePlate,
 			Status: row.Status, StatusSince: row.StatusSince, StopReason: row.StopReason, StopUntil: row.StopUntil,
-			DriverID: row.DriverID, Driver: contacts[getValue(row.DriverID)], Operator: contacts[row.OperatorID],
+			DriverID: row.DriverID, Driver: contacts[getValueOrZero(row.DriverID)], Operator: contacts[row.OperatorID],
 			CreatedAt: row.CreatedAt, StartedAt: row.StartedAt, EndedAt: row.EndedAt, CancelledAt: row.CancelledAt,
 			DistanceKm: row.DistanceKm(), LastPositionAt: row.LastPositionAt, RouteVersion: row.RouteVersion,
 			DriverReadSequence: row.DriverReadSequence, OperatorReadSequence: row.OperatorReadSequence,

@@ -15,8 +15,6 @@ import (
 	"kilopost/server/internal/geo"
 )
 
-const metersPerKilometer = 1000
-
 // itinerary is the route line and the points of a delivery during an edit. A point is planned when an operator
 // made it, and generated when the server did.
 type itinerary struct {
@@ -26,13 +24,10 @@ type itinerary struct {
 	points     []apitypes.Point
 }
 
-// LoadPoints returns the points of a delivery in route order.
+// LoadPoints returns the points of a delivery in route order, never nil.
 func LoadPoints(db *gorm.DB, deliveryID uuid.UUID) ([]apitypes.Point, error) {
-	var points []apitypes.Point
-	if err := db.Order("sort_index").Find(&points, "delivery_id = ?", deliveryID).Error; err != nil {
-		return nil, fmt.Errorf("load points of delivery %s: %w", deliveryID, err)
-	}
-	return points, nil
+	pointsByDelivery, err := LoadPointsByDelivery(db, []uuid.UUID{deliveryID})
+	return append([]apitypes.Point{}, pointsByDelivery[deliveryID]...), err
 }
 
 // LoadPointsByDelivery returns the points of deliveries by delivery ID, each list in route order.

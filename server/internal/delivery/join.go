@@ -46,7 +46,7 @@ func (s *Service) Join(ctx context.Context, principal account.Principal, deliver
 		if err := change.beginAssignment(); err != nil {
 			return err
 		}
-		if err := s.emailOperator(change); err != nil {
+		if err := s.enqueueDriverJoinedMail(change); err != nil {
 			return err
 		}
 		return s.finishChange(change)
@@ -91,7 +91,7 @@ func (c *Change) beginAssignment() error {
 	return c.syncChecklistStatus(c.Now)
 }
 
-func (s *Service) emailOperator(change *Change) error {
+func (s *Service) enqueueDriverJoinedMail(change *Change) error {
 	row := change.Delivery
 	recipient, err := account.FindRecipient(change.Tx, row.OperatorID)
 	if err != nil || recipient == nil {
@@ -101,5 +101,5 @@ func (s *Service) emailOperator(change *Change) error {
 	if err != nil {
 		return err
 	}
-	return s.outbox.Enqueue(change.Tx, mail.NewDriverJoinedMessage(*recipient, getValue(driverName), row.Title, row.Code))
+	return s.outbox.Enqueue(change.Tx, mail.NewDriverJoinedMessage(*recipient, getValueOrZero(driverName), row.Title, row.Code))
 }

@@ -9,6 +9,7 @@ import (
 
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/apperror"
 )
 
 // AddPoint adds a planned point: in route order when it lies on the route line, and otherwise last.
@@ -80,7 +81,7 @@ func (s *Service) editPoint(
 func loadPoint(db *gorm.DB, pointID uuid.UUID) (apitypes.Point, error) {
 	var point apitypes.Point
 	if err := db.Take(&point, "id = ?", pointID).Error; err != nil {
-		return point, WrapLookupError(err, "point", pointID)
+		return point, apperror.WrapLookupError(err, "point", pointID)
 	}
 	return point, nil
 }

@@ -60,7 +60,7 @@ func (i *itinerary) replaceLine(line orb.LineString) {
 			point = i.points[index]
 			i.points = slices.Delete(i.points, index, index+1)
 		}
-		point.RouteOffsetKm = new(candidate.RouteOffsetM / metersPerKilometer)
+		point.RouteOffsetKm = new(candidate.RouteOffsetM / geo.MetersPerKilometer)
 		alongRoute = append(alongRoute, applyCandidate(point, candidate))
 	}
 	kept, _ := partitionPoints(i.points, func(point apitypes.Point) bool {

@@ -9,6 +9,7 @@ import (
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
+	"kilopost/server/internal/usertext"
 )
 
 // DefaultRadiusM is the radius of a point whose input has none.
@@ -22,7 +23,7 @@ func (i *itinerary) replacePlannedPoints(inputs []apitypes.PointInput) error {
 	unmatched := indexPointsByID(previous)
 	planned := make([]apitypes.Point, len(inputs))
 	for index, input := range inputs {
-		point, exists := unmatched[getValue(input.ID)]
+		point, exists := unmatched[getValueOrZero(input.ID)]
 		if !exists {
 			point = i.newPoint()
 		}
@@ -39,13 +40,13 @@ func (i *itinerary) replacePlannedPoints(inputs []apitypes.PointInput) error {
 func (i *itinerary) reorderPlannedPoints(pointIDs []uuid.UUID) error {
 	planned, _ := partitionPoints(i.points, isPlanned)
 	if len(pointIDs) != len(planned) {
-		return newInvalidFieldError("/pointIds", "has %d items for %d points", len(pointIDs), len(planned))
+		return apperror.NewInvalidField("/pointIds", "has %d items for %d points", len(pointIDs), len(planned))
 	}
 	unmatched := indexPointsByID(planned)
 	for index, pointID := range pointIDs {
 		point, exists := unmatched[pointID]
 		if !exists {
-			return newInvalidFieldError("/pointIds", "has the unknown, generated or repeated point %s", pointID)
+			return apperror.NewInvalidField("/pointIds", "has the unknown, generated or repeated point %s", pointID)
 		}
 		delete(unmatched, pointID)
 		planned[index] = point
@@ -70,7 +71,7 @@ func (i *itinerary) addPlannedPoint(pointID uuid.UUID, input apitypes.PointInput
 func (i *itinerary) findEditableIndex(pointID uuid.UUID) (int, error) {
 	index := slices.IndexFunc(i.points, func(point apitypes.Point) bool { return point.ID == pointID })
 	if index < 0 {
-		return 0, newNotFoundError("point", pointID)
+		return 0, apperror.NewNotFound("point", pointID)
 	}
 	if i.points[index].Generated {
 		return 0, apperror.New(apitypes.ErrorCodePointGenerated, "point %s is generated and cannot be edited", pointID)
@@ -80,12 +81,12 @@ func (i *itinerary) findEditableIndex(pointID uuid.UUID) (int, error) {
 
 // applyPointInput copies input to point. inputField is the JSON pointer of input in its request.
 func applyPointInput(point *apitypes.Point, input apitypes.PointInput, inputField string) error {
-	name, err := TrimRequiredText(input.Name, inputField+"/name")
+	name, err := usertext.TrimRequired(input.Name, inputField+"/name")
 	if err != nil {
 		return err
 	}
-	point.Name, point.Type, point.Note = name, input.Type, TrimOptionalText(input.Note)
-	point.Lat, point.Lon, point.RadiusM = input.Lat, input.Lon, cmp.Or(getValue(input.RadiusM), DefaultRadiusM)
+	point.Name, point.Type, point.Note = name, input.Type, usertext.TrimOptional(input.Note)
+	point.Lat, point.Lon, point.RadiusM = input.Lat, input.Lon, cmp.Or(getValueOrZero(input.RadiusM), DefaultRadiusM)
 	point.DueAt, err = parsePlannedTime(input.DueAt, inputField+"/dueAt")
 	return err
 }

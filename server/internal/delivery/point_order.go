@@ -46,7 +46,7 @@ func (i *itinerary) projectPlannedPoints() {
 	for index, projection := range i.route.ProjectSequence(positions) {
 		planned[index].RouteOffsetKm = nil
 		if projection != nil {
-			planned[index].RouteOffsetKm = new(projection.OffsetM / metersPerKilometer)
+			planned[index].RouteOffsetKm = new(projection.OffsetM / geo.MetersPerKilometer)
 		}
 	}
 }
@@ -63,7 +63,7 @@ func (i *itinerary) getMergeOffsetKm(point apitypes.Point) float64 {
 	nearest := slices.MinFunc(passes, func(first, second geo.Projection) int {
 		return cmp.Compare(first.DistanceM, second.DistanceM)
 	})
-	return nearest.OffsetM / metersPerKilometer
+	return nearest.OffsetM / geo.MetersPerKilometer
 }
 
 // findPlannedIndex returns the index for a new planned point: where the rest of the route line first passes
@@ -71,11 +71,11 @@ func (i *itinerary) getMergeOffsetKm(point apitypes.Point) float64 {
 func (i *itinerary) findPlannedIndex(position orb.Point) int {
 	passedCount, passedKm := i.countPassedPoints(), 0.0
 	for _, point := range i.points[:passedCount] {
-		passedKm = max(passedKm, getValue(point.RouteOffsetKm))
+		passedKm = max(passedKm, getValueOrZero(point.RouteOffsetKm))
 	}
 	for _, pass := range i.route.FindPasses(position, geo.MaxRouteDeviationM) {
-		if offsetKm := pass.OffsetM / metersPerKilometer; offsetKm >= passedKm {
-			return i.findUpcomingIndex(func(point apitypes.Point) bool { return getValue(point.RouteOffsetKm) > offsetKm })
+		if offsetKm := pass.OffsetM / geo.MetersPerKilometer; offsetKm >= passedKm {
+			return i.findUpcomingIndex(func(point apitypes.Point) bool { return getValueOrZero(point.RouteOffsetKm) > offsetKm })
 		}
 	}
 	return len(i.points)

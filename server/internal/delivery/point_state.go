@@ -1,7 +1,6 @@
 package delivery
 
 import (
-	"cmp"
 	"context"
 	"slices"
 	"time"
@@ -21,7 +20,7 @@ func (s *Service) SetPointState(
 ) (apitypes.Point, error) {
 	command := Command{Principal: principal, ClientID: input.ClientID, Operation: "point_state"}
 	return s.runPointCommand(ctx, command, pointID, input.OccurredAt, func(point *apitypes.Point, at time.Time) {
-		if !getValue(input.ByGeofence) {
+		if !getValueOrZero(input.ByGeofence) {
 			setState(point, input.State, at)
 		} else if input.State == apitypes.PointStateArrived {
 			recordEntry(point, at)
@@ -77,27 +76,6 @@ func (c *Change) saveVisit(previous, point apitypes.Point) (apitypes.Point, erro
 	return response, c.savePoints([]apitypes.Point{previous}, []apitypes.Point{point})
 }
 
-// truncateVisit returns point with the times and the state that it had at cutoff.
-func truncateVisit(point apitypes.Point, cutoff time.Time) apitypes.Point {
-	if isAfter(point.DepartedAt, cutoff) {
-		point.DepartedAt = nil
-	}
-	if isAfter(point.DoneAt, cutoff) {
-		point.DoneAt, point.State = nil, apitypes.PointStateArrived
-	}
-	if isAfter(point.ArrivedAt, cutoff) {
-		point.ArrivedAt = nil
-	}
-	if point.ArrivedAt == nil && point.DoneAt == nil {
-		point.State = apitypes.PointStatePending
-	}
-	return point
-}
-
-func isAfter(optionalTime *time.Time, cutoff time.Time) bool {
-	return optionalTime != nil && optionalTime.After(cutoff)
-}
-
 // discardVisitAtStart returns a task to pending when the truck has left it only because the trip started there,
 // with earlier tasks still to come. The last task of a round trip then gets the time of the real arrival.
 func (c *Change) discardVisitAtStart(point *apitypes.Point) error {
@@ -113,36 +91,4 @@ func (c *Change) discardVisitAtStart(point *apitypes.Point) error {
 		setState(point, apitypes.PointStatePending, c.Now)
 	}
 	return err
-}
-
-func setState(point *apitypes.Point, state apitypes.PointState, at time.Time) {
-	point.State = state
-	switch state {
-	case apitypes.PointStatePending:
-		point.ArrivedAt, point.DepartedAt, point.DoneAt = nil, nil, nil
-	case apitypes.PointStateArrived:
-		point.ArrivedAt, point.DoneAt = cmp.Or(point.ArrivedAt, &at), nil
-	case apitypes.PointStateDone:
-		point.DoneAt = cmp.Or(point.DoneAt, &at)
-	}
-}
-
-// recordEntry applies a geofence entry. A point that another user has already reached or completed keeps its state,
-// and gets the time of an earlier entry that was still queued on the phone.
-func recordEntry(point *apitypes.Point, at time.Time) {
-	if point.State == apitypes.PointStatePending {
-		setState(point, apitypes.PointStateArrived, at)
-	} else if at.Before(*cmp.Or(point.ArrivedAt, point.DoneAt)) {
-		point.ArrivedAt = &at
-	}
-}
-
-// recordDeparture keeps the latest departure up to the first one after completion. A truck that waits outside and
-// returns is still at the same visit; one that passes a completed point is not.
-func recordDeparture(point *apitypes.Point, at time.Time) {
-	latestAt := cmp.Or(point.DepartedAt, point.ArrivedAt)
-	isVisitOver := point.DepartedAt != nil && point.DoneAt != nil && !point.DepartedAt.Before(*point.DoneAt)
-	if latestAt != nil && !at.Before(*latestAt) && !isVisitOver {
-		point.DepartedAt = &at
-	}
 }

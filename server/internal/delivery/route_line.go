@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/database"
 	"kilopost/server/internal/geo"
 )
@@ -47,7 +48,7 @@ func LoadRouteLines(db *gorm.DB, deliveryIDs []uuid.UUID) (map[uuid.UUID]orb.Lin
 func (c *Change) replaceRouteLine(itinerary *itinerary, coordinates apitypes.RouteLine) error {
 	line, err := geo.ParseRouteLine(coordinates)
 	if err != nil {
-		return newInvalidFieldError("/routeLine", "is invalid: %v", err)
+		return apperror.NewInvalidField("/routeLine", "is invalid: %v", err)
 	}
 	if line.Equal(itinerary.line) {
 		return nil

@@ -10,6 +10,7 @@ import (
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/photo"
+	"kilopost/server/internal/usertext"
 )
 
 // nextStatuses holds the transitions that a user can request. Only the server enters CHECKLIST_DONE.
@@ -50,7 +51,7 @@ func (s *Service) ChangeStatus(
 
 func (c *Change) buildStatusChange(input apitypes.StatusCommand) (statusChange, error) {
 	entry := c.newStatusChange(input.To, c.ResolveTime(input.OccurredAt))
-	entry.ClientID, entry.Note, entry.PhotoURL = input.ClientID, TrimOptionalText(input.Note), input.PhotoURL
+	entry.ClientID, entry.Note, entry.PhotoURL = input.ClientID, usertext.TrimOptional(input.Note), input.PhotoURL
 	entry.Actor, entry.ActorID = apitypes.Actor(c.Principal.Role), &c.Principal.UserID
 	var err error
 	if input.To == apitypes.DeliveryStatusStopped {

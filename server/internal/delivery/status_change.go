@@ -68,8 +68,8 @@ func (s statusChange) hasAttachment() bool {
 	return s.Note != nil || s.PhotoURL != nil
 }
 
-// endsWithDriving reports whether the status returns to IN_TRANSIT by itself once the truck drives on.
-func (s statusChange) endsWithDriving() bool {
+// allowsAutoResume reports whether the status returns to IN_TRANSIT by itself once the truck drives on.
+func (s statusChange) allowsAutoResume() bool {
 	return s.Actor == apitypes.ActorDriver &&
 		(s.ToStatus == apitypes.DeliveryStatusStopped || s.ToStatus == apitypes.DeliveryStatusBorderCrossing)
 }

@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"kilopost/server/internal/database"
 )
@@ -47,8 +46,7 @@ func ListDeliveryIDs(changes []*Change) []uuid.UUID {
 
 func (s *Service) beginSystemChanges(tx *gorm.DB, deliveryIDs []uuid.UUID) ([]*Change, error) {
 	var rows []*Delivery
-	err := tx.Clauses(clause.Locking{Strength: lockStrength, Options: clause.LockingOptionsSkipLocked}).
-		Find(&rows, "id = ANY(?)", database.ToArray(deliveryIDs)).Error
+	err := database.WithNonBlockingRowLock(tx).Find(&rows, "id = ANY(?)", database.ToArray(deliveryIDs)).Error
 	if err != nil {
 		return nil, fmt.Errorf("lock %d deliveries: %w", len(deliveryIDs), err)
 	}

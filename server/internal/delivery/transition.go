@@ -38,7 +38,7 @@ func (c *Change) repeatStatus(entry statusChange) error {
 	if isEarlierStart {
 		row.StartedAt = &entry.OccurredAt
 	}
-	if entry.endsWithDriving() {
+	if entry.allowsAutoResume() {
 		row.AutoResumeAfter = &entry.OccurredAt
 	}
 	if entry.Note != nil {
@@ -65,7 +65,7 @@ func (d *Delivery) enterStatus(entry statusChange) {
 	d.Status, d.StatusSince, d.StatusNote = entry.ToStatus, entry.OccurredAt, entry.Note
 	d.StopReason, d.StopUntil, d.AutoResumeAfter = entry.StopReason, entry.StopUntil, nil
 	switch {
-	case entry.endsWithDriving():
+	case entry.allowsAutoResume():
 		d.AutoResumeAfter = &entry.OccurredAt
 	case entry.ToStatus == apitypes.DeliveryStatusInTransit:
 		d.LastSignalAt = &entry.At

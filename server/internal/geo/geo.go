@@ -12,6 +12,8 @@ import (
 )
 
 const (
+	// MetersPerKilometer converts the meters of this package to the kilometers of the API.
+	MetersPerKilometer = 1000
 	// EarthRadiusM is the mean radius.
 	EarthRadiusM = 6371008.8
 	// MetersPerDegree is the length of one degree of latitude.

@@ -17,7 +17,7 @@ const (
 	oppositeHeadingPenaltyM = 500
 )
 
-// sequenceMatch is the cheapest assignment of passes that ends with pass for positions[index].
+// sequenceMatch is the minimum-cost assignment of passes that ends with pass for positions[index].
 type sequenceMatch struct {
 	index    int
 	pass     Projection
@@ -33,7 +33,7 @@ func (r *Route) ProjectSequence(positions []orb.Point) []*Projection {
 	for index, position := range positions {
 		var extended []*sequenceMatch
 		for _, pass := range r.FindPasses(position, MaxRouteDeviationM) {
-			extended = append(extended, extendCheapestMatch(matches, index, pass))
+			extended = append(extended, extendMinCostMatch(matches, index, pass))
 		}
 		if len(extended) > 0 {
 			matches = extended
@@ -41,7 +41,7 @@ func (r *Route) ProjectSequence(positions []orb.Point) []*Projection {
 	}
 
 	projections := make([]*Projection, len(positions))
-	match := selectCheapest(matches, func(match *sequenceMatch) float64 { return match.cost })
+	match := selectMinCost(matches, func(match *sequenceMatch) float64 { return match.cost })
 	for ; match.previous != nil; match = match.previous {
 		projections[match.index] = &match.pass
 	}
@@ -56,7 +56,7 @@ func (r *Route) ProjectVehicle(position orb.Point, heading *float64, minOffsetM 
 	if len(passes) == 0 {
 		return nil
 	}
-	return new(selectCheapest(passes, func(pass Projection) float64 {
+	return new(selectMinCost(passes, func(pass Projection) float64 {
 		cost := calculatePassCost(pass, minOffsetM)
 		if heading != nil && math.Abs(WrapDegrees(*heading-pass.Bearing)) > 90 {
 			cost += oppositeHeadingPenaltyM
@@ -65,11 +65,11 @@ func (r *Route) ProjectVehicle(position orb.Point, heading *float64, minOffsetM 
 	}))
 }
 
-func extendCheapestMatch(matches []*sequenceMatch, index int, pass Projection) *sequenceMatch {
+func extendMinCostMatch(matches []*sequenceMatch, index int, pass Projection) *sequenceMatch {
 	calculateCost := func(match *sequenceMatch) float64 {
 		return match.cost + calculatePassCost(pass, match.pass.OffsetM)
 	}
-	previous := selectCheapest(matches, calculateCost)
+	previous := selectMinCost(matches, calculateCost)
 	return &sequenceMatch{index: index, pass: pass, cost: calculateCost(previous), previous: previous}
 }
 
@@ -82,6 +82,6 @@ func calculatePassCost(pass Projection, minOffsetM float64) float64 {
 	return cost
 }
 
-func selectCheapest[T any](candidates []T, calculateCost func(T) float64) T {
+func selectMinCost[T any](candidates []T, calculateCost func(T) float64) T {
 	return slices.MinFunc(candidates, func(a, b T) int { return cmp.Compare(calculateCost(a), calculateCost(b)) })
 }

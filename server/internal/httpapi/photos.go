@@ -22,7 +22,7 @@ const photoCacheControl = "private, max-age=86400, immutable"
 func (h *Handlers) authorizeUpload(ctx context.Context, principal account.Principal, rawDeliveryID string) error {
 	deliveryID, err := uuid.Parse(rawDeliveryID)
 	if err != nil {
-		return apperror.New(apitypes.ErrorCodeInvalidRequest, "id %q is not a UUID", rawDeliveryID).WithField("id")
+		return apperror.NewInvalidField("id", "%q is not a UUID", rawDeliveryID)
 	}
 	return h.Deliveries.AuthorizeUpload(ctx, principal, deliveryID)
 }
@@ -34,11 +34,11 @@ func (h *Handlers) UploadPhoto(ctx context.Context, request UploadPhotoRequestOb
 	}
 	clientID, err := uuid.ParseBytes(parts["clientId"])
 	if err != nil {
-		return nil, apperror.New(apitypes.ErrorCodeInvalidRequest, "clientId is not a UUID").WithField("clientId")
+		return nil, apperror.NewInvalidField("clientId", "is not a UUID")
 	}
 	file, hasFile := parts["file"]
 	if !hasFile {
-		return nil, apperror.New(apitypes.ErrorCodeInvalidRequest, "file is missing").WithField("file")
+		return nil, apperror.NewInvalidField("file", "is missing")
 	}
 	stored, err := h.Photos.Store(ctx, request.ID, clientID, file)
 	return UploadPhoto200JSONResponse(stored), err

@@ -7,12 +7,13 @@ import (
 	"log/slog"
 	"net/url"
 	"strconv"
-	"strings"
 
 	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"kilopost/server/internal/usertext"
 )
 
 const minPermanentReplyCode = 500
@@ -69,7 +70,7 @@ func (s *Sender) transferMail(ctx context.Context, queued queuedMail) error {
 	if err := errors.Join(message.From(s.from), message.To(queued.Recipient)); err != nil {
 		return fmt.Errorf("set addresses of mail %s: %w", queued.ID, err)
 	}
-	message.Subject(strings.Join(strings.Fields(subject), " "))
+	message.Subject(usertext.CollapseWhitespace(subject))
 	message.SetBodyString(gomail.TypeTextPlain, translator.Translate(queued.Template+".body", queued.Params))
 
 	client, err := gomail.NewClient(s.smtpURL.Hostname(), buildClientOptions(s.smtpURL)...)

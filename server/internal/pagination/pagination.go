@@ -6,6 +6,8 @@ import (
 	"encoding/json"
 	"fmt"
 
+	"gorm.io/gorm"
+
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 )
@@ -53,4 +55,22 @@ func SplitPage[Row, Key any](rows []Row, limit int, getKey func(Row) Key) ([]Row
 		return []Row{}, nil
 	}
 	return rows, nil
+}
+
+// LoadSequencePage returns a page of the rows of query by descending event sequence, and the next page's cursor.
+func LoadSequencePage[Row any](query *gorm.DB, cursor *string, limit *int, getSequence func(Row) int64) ([]Row, *string, error) {
+	beforeSequence, err := DecodeCursor[int64](cursor)
+	if err != nil {
+		return nil, nil, err
+	}
+	if beforeSequence != nil {
+		query = query.Where("sequence < ?", *beforeSequence)
+	}
+	var rows []Row
+	pageSize := ResolveLimit(limit)
+	if err := query.Order("sequence DESC").Limit(pageSize + 1).Find(&rows).Error; err != nil {
+		return nil, nil, fmt.Errorf("load page of %T: %w", rows, err)
+	}
+	rows, nextCursor := SplitPage(rows, pageSize, getSequence)
+	return rows, nextCursor, nil
 }

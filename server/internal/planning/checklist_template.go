@@ -7,7 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"kilopost/server/internal/apitypes"
-	"kilopost/server/internal/delivery"
+	"kilopost/server/internal/usertext"
 )
 
 // checklistTemplate has the fields of apitypes.ChecklistTemplate, so that it converts to that type.
@@ -34,13 +34,13 @@ func (s *Service) ListChecklistTemplates(ctx context.Context) ([]apitypes.Checkl
 func (s *Service) SaveChecklistTemplate(
 	ctx context.Context, input apitypes.ChecklistTemplateInput,
 ) (apitypes.ChecklistTemplate, error) {
-	name, err := delivery.TrimRequiredText(input.Name, "/name")
+	name, err := usertext.TrimRequired(input.Name, "/name")
 	if err != nil {
 		return apitypes.ChecklistTemplate{}, err
 	}
 	row := checklistTemplate{ID: uuid.New(), Name: name}
 	for index, item := range input.Items {
-		if item.Label, err = delivery.TrimRequiredText(item.Label, fmt.Sprintf("/items/%d/label", index)); err != nil {
+		if item.Label, err = usertext.TrimRequired(item.Label, fmt.Sprintf("/items/%d/label", index)); err != nil {
 			return apitypes.ChecklistTemplate{}, err
 		}
 		row.Items = append(row.Items, item)

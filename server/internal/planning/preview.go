@@ -11,9 +11,9 @@ import (
 func PreviewRoute(routeLine apitypes.RouteLine) (apitypes.RoutePreview, error) {
 	line, err := geo.ParseRouteLine(routeLine)
 	if err != nil {
-		return apitypes.RoutePreview{}, apperror.New(apitypes.ErrorCodeInvalidRequest, "%v", err).WithField("/routeLine")
+		return apitypes.RoutePreview{}, apperror.NewInvalidField("/routeLine", "is invalid: %v", err)
 	}
-	preview := apitypes.RoutePreview{LengthKm: geo.NewRoute(line).LengthM() / 1000, Points: []apitypes.RoutePreviewPoint{}}
+	preview := apitypes.RoutePreview{LengthKm: geo.NewRoute(line).LengthM() / geo.MetersPerKilometer, Points: []apitypes.RoutePreviewPoint{}}
 	for _, point := range routepoint.FindAlongRoute(line) {
 		preview.Points = append(preview.Points, apitypes.RoutePreviewPoint{
 			Name:          point.Name,
@@ -21,7 +21,7 @@ func PreviewRoute(routeLine apitypes.RouteLine) (apitypes.RoutePreview, error) {
 			Lat:           point.Position.Lat(),
 			Lon:           point.Position.Lon(),
 			RadiusM:       point.RadiusM,
-			RouteOffsetKm: point.RouteOffsetM / 1000,
+			RouteOffsetKm: point.RouteOffsetM / geo.MetersPerKilometer,
 			FromCountry:   point.FromCountry,
 			ToCountry:     point.ToCountry,
 		})

@@ -9,6 +9,7 @@ import (
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/delivery"
+	"kilopost/server/internal/usertext"
 )
 
 // ListSavedLocations returns every location, by name.
@@ -22,7 +23,7 @@ func (s *Service) ListSavedLocations(ctx context.Context) ([]apitypes.SavedLocat
 
 // SaveLocation creates a location, or replaces the one of the same name.
 func (s *Service) SaveLocation(ctx context.Context, input apitypes.SavedLocationInput) (apitypes.SavedLocation, error) {
-	name, err := delivery.TrimRequiredText(input.Name, "/name")
+	name, err := usertext.TrimRequired(input.Name, "/name")
 	if err != nil {
 		return apitypes.SavedLocation{}, err
 	}
@@ -32,7 +33,7 @@ func (s *Service) SaveLocation(ctx context.Context, input apitypes.SavedLocation
 		Lat:     input.Lat,
 		Lon:     input.Lon,
 		RadiusM: *cmp.Or(input.RadiusM, new(delivery.DefaultRadiusM)),
-		Note:    delivery.TrimOptionalText(input.Note),
+		Note:    usertext.TrimOptional(input.Note),
 	}
 	err = s.upsertByName(ctx, &location)
 	return location, err

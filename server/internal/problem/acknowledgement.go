@@ -8,6 +8,7 @@ import (
 
 	"kilopost/server/internal/account"
 	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/delivery"
 )
 
@@ -33,7 +34,7 @@ func (s *Service) Acknowledge(ctx context.Context, principal account.Principal, 
 func loadProblem(db *gorm.DB, problemID uuid.UUID) (problem, error) {
 	var row problem
 	if err := db.Take(&row, "id = ?", problemID).Error; err != nil {
-		return row, delivery.WrapLookupError(err, "problem", problemID)
+		return row, apperror.WrapLookupError(err, "problem", problemID)
 	}
 	return row, nil
 }

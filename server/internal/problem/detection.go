@@ -64,7 +64,7 @@ WITH conditions AS (
 )
 TABLE recounted UNION ALL TABLE resolved UNION ALL TABLE opened`
 
-const countOpenProblemsSQL = `
+const updateOpenProblemCountsSQL = `
 UPDATE deliveries
 SET open_problem_count = (SELECT count(*) FROM problems WHERE delivery_id = deliveries.id AND resolved_at IS NULL)
 WHERE id = ANY(?)`
@@ -116,14 +116,14 @@ func reconcileProblems(changes ...*delivery.Change) error {
 		change := changesByID[row.DeliveryID]
 		appendProblemEvent(change, row)
 		if row.ResolvedAt == nil {
-			alertDriver(change, row, change.Now)
+			raiseProblemAlert(change, row, change.Now)
 		}
 	}
-	return countOpenProblems(changes...)
+	return updateOpenProblemCounts(changes...)
 }
 
-func countOpenProblems(changes ...*delivery.Change) error {
-	if err := changes[0].Tx.Exec(countOpenProblemsSQL, database.ToArray(delivery.ListDeliveryIDs(changes))).Error; err != nil {
+func updateOpenProblemCounts(changes ...*delivery.Change) error {
+	if err := changes[0].Tx.Exec(updateOpenProblemCountsSQL, database.ToArray(delivery.ListDeliveryIDs(changes))).Error; err != nil {
 		return fmt.Errorf("count open problems of %d deliveries: %w", len(changes), err)
 	}
 	return nil

@@ -41,7 +41,7 @@ func TestLocationOffOutlastsABatchThatDoesNotKnowIt(t *testing.T) {
 func TestQueuedLocationReportsKeepTheirTimes(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	for name, actMeanwhile := range map[string]func(*apitest.Delivery){
+	for name, applyInterimChange := range map[string]func(*apitest.Delivery){
 		"nothing":  func(*apitest.Delivery) {},
 		"release":  func(trip *apitest.Delivery) { trip.MustRelease(t) },
 		"unloaded": func(trip *apitest.Delivery) { trip.MustChangeStatus(t, trip.Operator, apitypes.DeliveryStatusUnloaded) },
@@ -52,7 +52,7 @@ func TestQueuedLocationReportsKeepTheirTimes(t *testing.T) {
 		trip := server.MustStartDelivery(t)
 		offAt, onAt := trip.AdvanceClock(time.Minute), trip.AdvanceClock(5*time.Minute)
 		trip.AdvanceClock(5 * time.Minute)
-		actMeanwhile(trip)
+		applyInterimChange(trip)
 
 		mustReportLocation(t, trip, false, offAt)
 		mustReportLocation(t, trip, true, onAt)

@@ -13,7 +13,7 @@ import (
 func TestProblemsArePagedNewestFirst(t *testing.T) {
 	t.Parallel()
 	trip := apitest.NewServer(t).MustStartDelivery(t)
-	older, newer := mustLoseSignal(t, trip), mustLoseSignal(t, trip.Server.MustStartDelivery(t))
+	older, newer := mustOpenSignalLost(t, trip), mustOpenSignalLost(t, trip.Server.MustStartDelivery(t))
 
 	first := listProblems(t, trip.Operator, "?limit=1")
 	second := listProblems(t, trip.Operator, "?limit=1&cursor="+*first.NextCursor)
@@ -25,7 +25,7 @@ func TestProblemsArePagedNewestFirst(t *testing.T) {
 func TestStateFilterSeparatesResolvedProblems(t *testing.T) {
 	t.Parallel()
 	trip := apitest.NewServer(t).MustStartDelivery(t)
-	mustLoseSignal(t, trip)
+	mustOpenSignalLost(t, trip)
 
 	trip.MustChangeStatus(t, trip.Operator, apitypes.DeliveryStatusStopped)
 
@@ -36,7 +36,7 @@ func TestStateFilterSeparatesResolvedProblems(t *testing.T) {
 func TestFirstAcknowledgementStandsAndLeavesTheProblemOpen(t *testing.T) {
 	t.Parallel()
 	trip := apitest.NewServer(t).MustStartDelivery(t)
-	expected := mustLoseSignal(t, trip)
+	expected := mustOpenSignalLost(t, trip)
 	expected.AcknowledgedAt, expected.AcknowledgedByName = new(trip.Server.Clock.Now()), &trip.Operator.User.DisplayName
 
 	for range 2 {

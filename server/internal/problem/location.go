@@ -50,7 +50,7 @@ func applyLocationReport(change *delivery.Change, report apitypes.LocationReport
 	if err != nil {
 		return err
 	}
-	return countOpenProblems(change)
+	return updateOpenProblemCounts(change)
 }
 
 // recordLocationOff opens a problem, or completes current, which a fix batch that overtook the report has opened.
@@ -75,7 +75,7 @@ func recordLocationOff(change *delivery.Change, current *problem, reason *apityp
 	if err := saveProblem(change, opened); err != nil {
 		return err
 	}
-	alertDriver(change, opened, at)
+	raiseProblemAlert(change, opened, at)
 	return nil
 }
 

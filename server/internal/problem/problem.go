@@ -70,7 +70,7 @@ func appendProblemEvent(change *delivery.Change, row problem) {
 	change.AppendEvent(apitypes.DeliveryEvent{Event: apitypes.DeliveryEventNameProblemChanged, Problem: new(row.toAPI())})
 }
 
-func alertDriver(change *delivery.Change, row problem, occurredAt time.Time) {
+func raiseProblemAlert(change *delivery.Change, row problem, occurredAt time.Time) {
 	params := apitypes.AlertParams{
 		ProblemID: &row.ID, ProblemKind: &row.Kind, BatteryPercent: row.BatteryPercent, PointName: row.PointName,
 	}

@@ -29,7 +29,7 @@ func TestSignalLostOpensAfter15MinutesWithoutAFix(t *testing.T) {
 func TestSignalLostIsListedForTheOperator(t *testing.T) {
 	t.Parallel()
 	trip := apitest.NewServer(t).MustStartDelivery(t)
-	expected := mustLoseSignal(t, trip)
+	expected := mustOpenSignalLost(t, trip)
 
 	items := listProblems(t, trip.Operator, "?state=open").Items
 
@@ -42,7 +42,7 @@ func TestProblemAlertsTheDriverWithoutChangingTheStatus(t *testing.T) {
 	t.Parallel()
 	trip := apitest.NewServer(t).MustStartDelivery(t)
 
-	lost := mustLoseSignal(t, trip)
+	lost := mustOpenSignalLost(t, trip)
 
 	assert.Equal(t, apitypes.AlertParams{ProblemID: &lost.ID, ProblemKind: &lost.Kind}, trip.ListAlerts(t)[0].Params)
 	assert.Equal(t, apitypes.DeliveryStatusInTransit, trip.Reload(t).Status)
@@ -53,7 +53,7 @@ func TestProblemKeepsTheLastDeviceStateAsItsProbableCause(t *testing.T) {
 	trip := apitest.NewServer(t).MustStartDelivery(t)
 	trip.MustReportDevice(t, apitypes.DeviceReport{BatteryPercent: new(4.0)})
 
-	assert.Equal(t, new(4), mustLoseSignal(t, trip).Device.BatteryPercent)
+	assert.Equal(t, new(4), mustOpenSignalLost(t, trip).Device.BatteryPercent)
 }
 
 func TestSignalLostCountsFromEnteringInTransit(t *testing.T) {
@@ -86,7 +86,7 @@ func TestRepeatedFixDoesNotResolveSignalLost(t *testing.T) {
 	trip, truck := apitest.MustStartDriving(t)
 	fixes := truck.Drive(time.Minute, 80)
 	trip.MustSendFixes(t, fixes...)
-	mustLoseSignal(t, trip)
+	mustOpenSignalLost(t, trip)
 
 	trip.MustSendFixes(t, fixes...)
 
@@ -102,7 +102,7 @@ func TestProblemIsResolvedByTheRequestThatEndsIt(t *testing.T) {
 		"release":  func(trip *apitest.Delivery) { trip.MustRelease(t) },
 	} {
 		trip := server.MustStartDelivery(t)
-		mustLoseSignal(t, trip)
+		mustOpenSignalLost(t, trip)
 
 		endCondition(trip)
 
@@ -114,7 +114,7 @@ func TestResolvedSignalLostCountsTheFixesOfEveryLateBatch(t *testing.T) {
 	t.Parallel()
 	trip, truck := apitest.MustStartDriving(t)
 	backlog := truck.Drive(time.Hour, 80)
-	mustLoseSignal(t, trip)
+	mustOpenSignalLost(t, trip)
 
 	trip.MustSendFixes(t, backlog...)
 
@@ -162,7 +162,7 @@ func assertDetected(t *testing.T, trip *apitest.Delivery, expectedKinds ...apity
 	assert.ElementsMatch(t, expectedKinds, actualKinds)
 }
 
-func mustLoseSignal(t *testing.T, trip *apitest.Delivery) apitypes.Problem {
+func mustOpenSignalLost(t *testing.T, trip *apitest.Delivery) apitypes.Problem {
 	t.Helper()
 	trip.AdvanceClock(15 * time.Minute)
 	assertDetected(t, trip, apitypes.ProblemKindSignalLost)

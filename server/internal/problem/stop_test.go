@@ -20,10 +20,10 @@ func TestUnplannedStopOpensOnceFixesSpan45Minutes(t *testing.T) {
 	t.Parallel()
 	trip, truck := apitest.MustStartDriving(t)
 
-	parkOnline(t, trip, truck, minStopDuration-apitest.FixInterval)
+	sendParkedFixes(t, trip, truck, minStopDuration-apitest.FixInterval)
 	assertDetected(t, trip)
 
-	parkOnline(t, trip, truck, apitest.FixInterval)
+	sendParkedFixes(t, trip, truck, apitest.FixInterval)
 	assertDetected(t, trip, apitypes.ProblemKindUnplannedStop)
 }
 
@@ -54,7 +54,7 @@ func TestStopIsUnplannedOnlyWhileTheTruckShouldMove(t *testing.T) {
 		trip := server.MustStartDelivery(t)
 		trip.MustChangeStatus(t, trip.Driver, status)
 
-		parkOnline(t, trip, server.NewTruck(), minStopDuration)
+		sendParkedFixes(t, trip, server.NewTruck(), minStopDuration)
 
 		assertDetected(t, trip, expectedKinds...)
 	}
@@ -65,7 +65,7 @@ func TestStopInsideOnlyACityNamesThatCity(t *testing.T) {
 	trip, truck := apitest.MustStartDriving(t, apitest.WithPoints(
 		newPointAtDistance(apitypes.PointTypeCity, 19_000, 20_000), newPointAtDistance(apitypes.PointTypeTask, 210, 200)))
 
-	parkOnline(t, trip, truck, minStopDuration)
+	sendParkedFixes(t, trip, truck, minStopDuration)
 
 	assertDetected(t, trip, apitypes.ProblemKindStopNearCityOrBorder)
 	assert.Equal(t, &trip.Points[0].Name, getOnlyProblem(t, trip).PointName)
@@ -76,7 +76,7 @@ func TestStopAtATaskInACityIsNoProblem(t *testing.T) {
 	trip, truck := apitest.MustStartDriving(t, apitest.WithPoints(
 		newPointAtDistance(apitypes.PointTypeCity, 100, 20_000), newPointAtDistance(apitypes.PointTypeTask, 190, 200)))
 
-	parkOnline(t, trip, truck, minStopDuration)
+	sendParkedFixes(t, trip, truck, minStopDuration)
 
 	assertDetected(t, trip)
 }
@@ -84,10 +84,10 @@ func TestStopAtATaskInACityIsNoProblem(t *testing.T) {
 func TestGapOver15MinutesRestartsTheStop(t *testing.T) {
 	t.Parallel()
 	trip, truck := apitest.MustStartDriving(t)
-	parkOnline(t, trip, truck, 30*time.Minute)
+	sendParkedFixes(t, trip, truck, 30*time.Minute)
 	trip.AdvanceClock(15 * time.Minute)
 
-	parkOnline(t, trip, truck, 30*time.Minute)
+	sendParkedFixes(t, trip, truck, 30*time.Minute)
 
 	assertDetected(t, trip)
 }
@@ -95,11 +95,11 @@ func TestGapOver15MinutesRestartsTheStop(t *testing.T) {
 func TestOpenStopOutlastsAGapInWhichTheTruckDidNotMove(t *testing.T) {
 	t.Parallel()
 	trip, truck := apitest.MustStartDriving(t)
-	parkOnline(t, trip, truck, minStopDuration)
+	sendParkedFixes(t, trip, truck, minStopDuration)
 	assertDetected(t, trip, apitypes.ProblemKindUnplannedStop)
 	trip.AdvanceClock(24 * time.Minute)
 
-	parkOnline(t, trip, truck, time.Minute)
+	sendParkedFixes(t, trip, truck, time.Minute)
 
 	assert.Nil(t, getOnlyProblem(t, trip).ResolvedAt)
 }
@@ -108,10 +108,10 @@ func TestDeclaredRestDoesNotCountTowardsAnUnplannedStop(t *testing.T) {
 	t.Parallel()
 	trip, truck := apitest.MustStartDriving(t)
 	trip.MustChangeStatus(t, trip.Driver, apitypes.DeliveryStatusStopped)
-	parkOnline(t, trip, truck, time.Hour)
+	sendParkedFixes(t, trip, truck, time.Hour)
 
 	trip.MustChangeStatus(t, trip.Driver, apitypes.DeliveryStatusInTransit)
-	parkOnline(t, trip, truck, 10*time.Minute)
+	sendParkedFixes(t, trip, truck, 10*time.Minute)
 
 	assertDetected(t, trip)
 }
@@ -119,7 +119,7 @@ func TestDeclaredRestDoesNotCountTowardsAnUnplannedStop(t *testing.T) {
 func TestDrivingOnResolvesTheStop(t *testing.T) {
 	t.Parallel()
 	trip, truck := apitest.MustStartDriving(t)
-	parkOnline(t, trip, truck, minStopDuration)
+	sendParkedFixes(t, trip, truck, minStopDuration)
 	assertDetected(t, trip, apitypes.ProblemKindUnplannedStop)
 
 	trip.MustSendFixes(t, truck.Drive(time.Minute, 15)...)
@@ -152,8 +152,8 @@ func TestCurrentStopInABacklogWaitsAMinuteForAQueuedStatus(t *testing.T) {
 	assertDetected(t, trip, apitypes.ProblemKindUnplannedStop)
 }
 
-// parkOnline sends the fixes as they are recorded, so that they are no backlog.
-func parkOnline(t *testing.T, trip *apitest.Delivery, truck *apitest.Truck, duration time.Duration) {
+// sendParkedFixes sends the fixes as they are recorded, so that they are no backlog.
+func sendParkedFixes(t *testing.T, trip *apitest.Delivery, truck *apitest.Truck, duration time.Duration) {
 	t.Helper()
 	const sendInterval = 5 * time.Minute
 	for ; duration > 0; duration -= sendInterval {

@@ -34,7 +34,7 @@ const (
 	closeCodeUnauthorized = 4401
 )
 
-// closeError is a reason to close a socket that the client is told.
+// closeError is the code and reason of a close frame.
 type closeError struct {
 	code   int
 	reason string
@@ -108,8 +108,8 @@ func (h *Hub) readFrames(ctx context.Context, conn *websocket.Conn, frames chan<
 		}
 		return conn.SetReadDeadline(time.Now().Add(readTimeout))
 	}
-	answerPing := conn.PingHandler()
-	conn.SetPingHandler(func(payload string) error { return errors.Join(admitFrame(payload), answerPing(payload)) })
+	sendPong := conn.PingHandler()
+	conn.SetPingHandler(func(payload string) error { return errors.Join(admitFrame(payload), sendPong(payload)) })
 	conn.SetPongHandler(admitFrame)
 	conn.SetReadLimit(maxFrameBytes)
 	for {

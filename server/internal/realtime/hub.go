@@ -81,7 +81,7 @@ func (h *Hub) CountConnections() int {
 	return len(h.sessions)
 }
 
-// HandleNotification wakes the rooms of a delivery that has new events. It does not block.
+// HandleNotification marks the room of a delivery with new events stale. It does not block.
 func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
 	var eventRange delivery.EventRange
 	if err := json.Unmarshal([]byte(notification.Payload), &eventRange); err != nil {
@@ -97,7 +97,7 @@ func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notific
 	return nil
 }
 
-// HandleBacklog makes up for the notifications that were sent while the LISTEN connection was down.
+// HandleBacklog marks every room stale, because notifications are lost while the LISTEN connection is down.
 func (h *Hub) HandleBacklog(context.Context, string, *pgx.Conn) error {
 	h.fleet.handleListenerConnection()
 

@@ -78,7 +78,7 @@ func (s *session) handleFrame(ctx context.Context, content []byte) error {
 	if err != nil {
 		return err
 	}
-	ack := s.answerRequest(ctx, frame)
+	ack := s.processRequest(ctx, frame)
 	if frame.AckID != nil {
 		if err := s.writeFrame(serverFrame{Event: eventAck, Data: ack, AckID: frame.AckID}); err != nil {
 			return err
@@ -90,7 +90,7 @@ func (s *session) handleFrame(ctx context.Context, content []byte) error {
 	return nil
 }
 
-func (s *session) answerRequest(ctx context.Context, frame clientFrame) apitypes.SocketAck {
+func (s *session) processRequest(ctx context.Context, frame clientFrame) apitypes.SocketAck {
 	requestCtx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	message, err := s.dispatchRequest(requestCtx, frame)

@@ -4,13 +4,13 @@ import (
 	"bytes"
 	"fmt"
 	"slices"
-	"strings"
 
 	"codeberg.org/go-pdf/fpdf"
 
 	"kilopost/server/internal/apitypes"
 	"kilopost/server/internal/apperror"
 	"kilopost/server/internal/i18n"
+	"kilopost/server/internal/usertext"
 )
 
 const (
@@ -90,7 +90,7 @@ func (r *tripReport) wrapCaption(entry photoEntry) []span {
 		reference += textSeparator + r.formatDateTime(*entry.takenAt)
 	}
 	// A caption cannot break across pages, so line breaks in a checklist label are ignored.
-	caption := strings.Join(strings.Fields(entry.caption), " ")
+	caption := usertext.CollapseWhitespace(entry.caption)
 	return r.wrapText([]span{{caption, styleStrong}, {reference, styleSecondary}}, photoWidth)
 }
 

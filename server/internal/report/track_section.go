@@ -22,7 +22,7 @@ func (r *tripReport) buildCrossingTable() table {
 		crossings.rows = append(crossings.rows, []cell{
 			{{crossing.FormatName(r.languageTag), styleStrong}},
 			r.buildCrossingTimeCell(crossing),
-			{{r.formatDistance(crossing.RouteOffsetM / 1000), styleBody}},
+			{{r.formatDistance(crossing.RouteOffsetM / geo.MetersPerKilometer), styleBody}},
 		})
 	}
 	return crossings
@@ -58,7 +58,7 @@ func (r *tripReport) buildGapTable() table {
 	for _, segment := range r.listGaps() {
 		distance := span{missingValue, styleSecondary}
 		if len(segment.Coordinates) > 0 {
-			distance = span{r.formatDistance(geo.NewRoute(convertToLine(segment)).LengthM() / 1000), styleBody}
+			distance = span{r.formatDistance(geo.NewRoute(convertToLine(segment)).LengthM() / geo.MetersPerKilometer), styleBody}
 		}
 		gaps.rows = append(gaps.rows, []cell{
 			r.buildTimeCell(&segment.StartedAt),

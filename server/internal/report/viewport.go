@@ -7,6 +7,8 @@ import (
 	"github.com/paulmach/orb/planar"
 	"github.com/paulmach/orb/project"
 	"github.com/paulmach/orb/simplify"
+
+	"kilopost/server/internal/geo"
 )
 
 const (
@@ -68,5 +70,5 @@ func (v viewport) calculateVisibleBound() orb.Bound {
 // calculateKmPerMillimeter returns the scale at the center of the frame.
 func (v viewport) calculateKmPerMillimeter() float64 {
 	centerLat := project.Mercator.ToWGS84(v.mercatorCenter).Lat()
-	return math.Cos(centerLat*math.Pi/180) / v.scale / 1000
+	return math.Cos(centerLat*math.Pi/180) / v.scale / geo.MetersPerKilometer
 }

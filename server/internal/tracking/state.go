@@ -49,7 +49,7 @@ func continuesStationaryPeriod(state *delivery.TrackingState, fix *Fix) bool {
 	return isLongStop || fix.At.Sub(*state.LastPositionAt) <= maxStationaryGap
 }
 
-// recordReception notes that new fixes arrived, the oldest of them dated firstAt.
+// recordReception records that new fixes arrived, the oldest of them dated firstAt.
 func recordReception(change *delivery.Change, firstAt time.Time) {
 	if change.Now.Sub(firstAt) > backlogAge {
 		change.Delivery.BacklogReceivedAt = &change.Now

@@ -167,7 +167,7 @@ func describeSchemaError(err error) error {
 		return newInvalidRequestError("body is invalid: %v", err)
 	}
 	pointer := "/" + strings.Join(schemaErr.JSONPointer(), "/")
-	return newInvalidRequestError("%s is invalid: %s", pointer, schemaErr.Reason).WithField(pointer)
+	return apperror.NewInvalidField(pointer, "is invalid: %s", schemaErr.Reason)
 }
 
 func newInvalidRequestError(format string, args ...any) *apperror.Error {

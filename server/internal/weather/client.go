@@ -13,6 +13,7 @@ import (
 	"github.com/paulmach/orb"
 
 	"kilopost/server/internal/apitypes"
+	"kilopost/server/internal/geo"
 )
 
 const (
@@ -84,7 +85,7 @@ func (c currentConditions) toSnapshot() apitypes.WeatherSnapshot {
 		snapshot.PrecipitationMmH = new(*c.PrecipitationMm * (3600 / c.IntervalSeconds))
 	}
 	if c.VisibilityM != nil {
-		snapshot.VisibilityKm = new(*c.VisibilityM / 1000)
+		snapshot.VisibilityKm = new(*c.VisibilityM / geo.MetersPerKilometer)
 	}
 	return snapshot
 }

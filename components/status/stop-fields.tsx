@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { StopReasonSchema } from "@/common/api/generated/schemas.gen";
 import { formatDateTime, formatDuration } from "@/common/format/times";
 import { Card } from "@/components/ui/card";
-import { Chip, ChipRow } from "@/components/ui/chip";
+import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { MINUTE_MS } from "@/constants/time";
@@ -25,17 +25,15 @@ export function StopFields({
   const nowMs = useNowMs();
   return (
     <>
-      <View role="radiogroup" className="-mx-4">
-        <ChipRow>
-          {StopReasonSchema.enum.map((reason) => (
-            <Chip
-              key={reason}
-              label={format.t(`stopReason.${reason}`)}
-              isSelected={reason === stopReason}
-              onPress={() => onChange(createStopValues(reason === stopReason ? undefined : reason))}
-            />
-          ))}
-        </ChipRow>
+      <View role="radiogroup" className="flex-row flex-wrap gap-2">
+        {StopReasonSchema.enum.map((reason) => (
+          <Chip
+            key={reason}
+            label={format.t(`stopReason.${reason}`)}
+            isSelected={reason === stopReason}
+            onPress={() => onChange(createStopValues(reason === stopReason ? undefined : reason))}
+          />
+        ))}
       </View>
       <Card className="flex-row items-center gap-2 py-2 pr-2">
         <View accessible className="flex-1">

@@ -70,7 +70,8 @@ func (c *Change) buildStatusChange(input apitypes.StatusCommand) (statusChange, 
 func (c *Change) decideStatusChange(entry *statusChange) error {
 	if rejection := c.validateTransition(entry.ToStatus); rejection != nil {
 		entry.Outcome = apitypes.StatusOutcomeRejected
-		if entry.hasAttachment() {
+		isAdmitted := c.FormerAssignment == nil || c.AdmitRecord(&entry.OccurredAt) == nil
+		if entry.hasAttachment() && isAdmitted {
 			if err := c.recordStatusChange(*entry); err != nil {
 				return err
 			}

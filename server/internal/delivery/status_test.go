@@ -150,6 +150,18 @@ func TestFormerDriversCommandKeepsItsNoteWithoutChangingTheStatus(t *testing.T) 
 	assert.Equal(t, apitypes.StatusOutcomeRejected, getLastStatusChange(t, trip).Outcome)
 }
 
+func TestDriverWhoLeftCannotAddANoteToTheTimeline(t *testing.T) {
+	t.Parallel()
+	trip := apitest.NewServer(t).MustCreateDelivery(t).MustJoin(t)
+	apitest.RequireSuccess(t, leaveDelivery(t, trip, uuid.New()))
+	trip.AdvanceClock(time.Minute)
+
+	response := trip.ChangeStatus(t, trip.Driver, apitypes.DeliveryStatusProblem, withNote("Flat tyre"))
+
+	apitest.RequireError(t, response, apitypes.ErrorCodeAssignmentEnded)
+	assert.Nil(t, getLastStatusChange(t, trip).Note)
+}
+
 func TestOccurredAtIsCappedAtTheServersTime(t *testing.T) {
 	t.Parallel()
 	trip := apitest.NewServer(t).MustStartDelivery(t)

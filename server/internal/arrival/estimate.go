@@ -77,12 +77,12 @@ func (t trip) locateTruck(reachedStops []apitypes.Point) waypoint {
 	var minOffsetM float64
 	for _, stop := range reachedStops {
 		if stop.RouteOffsetKm != nil {
-			minOffsetM = *stop.RouteOffsetKm*1000 - float64(stop.RadiusM)
+			minOffsetM = *stop.RouteOffsetKm*geo.MetersPerKilometer - float64(stop.RadiusM)
 		}
 	}
 	truck := waypoint{position: orb.Point{t.position.Lon, t.position.Lat}, alongRoute: true}
 	if projection := t.route.ProjectVehicle(truck.position, t.position.Heading, minOffsetM); projection != nil {
-		truck.routeOffsetKm = new(projection.OffsetM / 1000)
+		truck.routeOffsetKm = new(projection.OffsetM / geo.MetersPerKilometer)
 	}
 	return truck
 }
@@ -113,7 +113,7 @@ func (w waypoint) isPast(stop apitypes.Point) bool {
 // advanceTo follows the route line if w and stop are on it in that order, and a straight line otherwise.
 func (w waypoint) advanceTo(stop apitypes.Point) waypoint {
 	position := orb.Point{stop.Lon, stop.Lat}
-	legKm := geo.CalculateDistanceM(w.position, position) / 1000
+	legKm := geo.CalculateDistanceM(w.position, position) / geo.MetersPerKilometer
 	roadLegKm := legKm * detourFactor
 	followsRoute := w.routeOffsetKm != nil && stop.RouteOffsetKm != nil && !w.isPast(stop)
 	if followsRoute {

@@ -117,6 +117,6 @@ func (r *tripReport) drawLegend(layers []lineLayer) {
 		r.drawText(label, x+sampleWidth+labelGap, centerY)
 		x += sampleWidth + labelGap + r.measureText(label) + entryGap
 	}
-	r.drawRightAlignedText(span{mapCredit, styleCaption}, contentRight, centerY)
+	r.drawRightAlignedText(span{mapCredit, styleCaption}, centerY)
 	r.cursorY += legendHeight
 }

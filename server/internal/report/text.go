@@ -81,8 +81,8 @@ func (d *document) drawCenteredText(line span, centerX, centerY float64) {
 	d.drawText(line, centerX-d.measureText(line)/2, centerY)
 }
 
-func (d *document) drawRightAlignedText(line span, rightX, centerY float64) {
-	d.drawText(line, rightX-d.measureText(line), centerY)
+func (d *document) drawRightAlignedText(line span, centerY float64) {
+	d.drawText(line, contentRight-d.measureText(line), centerY)
 }
 
 // wrapText breaks each paragraph into lines of at most width. An empty paragraph has no lines.

@@ -65,8 +65,8 @@ func (r *tripReport) drawPageHeader() {
 	const topY, markSize = 12.0, 9.0
 	r.drawBrandMark(pageMargin, topY, markSize)
 	r.drawText(span{productName, styleFigure}, pageMargin+markSize+3, topY+markSize/2)
-	r.drawRightAlignedText(span{r.getLabel("report.title"), styleStrong}, contentRight, topY+(markSize-lineHeight)/2)
-	r.drawRightAlignedText(span{r.header.Code, styleSecondary}, contentRight, topY+(markSize+lineHeight)/2)
+	r.drawRightAlignedText(span{r.getLabel("report.title"), styleStrong}, topY+(markSize-lineHeight)/2)
+	r.drawRightAlignedText(span{r.header.Code, styleSecondary}, topY+(markSize+lineHeight)/2)
 	r.drawRule(topY + markSize + 4)
 }
 
@@ -75,7 +75,7 @@ func (r *tripReport) drawPageFooter(page int) {
 	origin := r.Translate("report.origin", i18n.Params{"CreatedAt": r.formatDateTime(r.createdAt), "TimeZone": r.Location.String()})
 	pageNumber := r.Translate("report.page", i18n.Params{"Page": page, "PageCount": r.PageCount()})
 	r.drawText(span{origin, styleCaption}, pageMargin, centerY)
-	r.drawRightAlignedText(span{pageNumber, styleCaption}, contentRight, centerY)
+	r.drawRightAlignedText(span{pageNumber, styleCaption}, centerY)
 }
 
 func (r *tripReport) buildTimeCell(instant *time.Time) cell {

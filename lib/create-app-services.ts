@@ -1,6 +1,7 @@
 import { type AlertActions, createAlertActions } from "./alerts/alert-actions";
 import { type AccountActions, createAccountActions } from "./auth/account-actions";
 import { type ChatActions, createChatActions } from "./chat/chat-actions";
+import { createInterruptedDraftActions, type InterruptedDraftActions } from "./chat/interrupted-drafts";
 import { createDeliveryActions, type DeliveryActions } from "./delivery/delivery-actions";
 import type { DeviceServices } from "./device/device-services";
 import type { PermissionKind } from "./device/permissions";
@@ -31,6 +32,7 @@ export interface AppServices extends Localization {
   alerts: AlertActions;
   chat: ChatActions;
   delivery: DeliveryActions;
+  interruptedDrafts: InterruptedDraftActions;
   reports: ReportActions;
   settings: SettingsActions;
   sync: SyncActions;
@@ -63,6 +65,7 @@ export function createAppServices(device: DeviceServices, { serverUrl }: AppConf
     alerts: createAlertActions(runtime),
     chat: createChatActions(runtime, submitCommand),
     delivery: createDeliveryActions(runtime, scheduler, submitCommand),
+    interruptedDrafts: createInterruptedDraftActions(runtime, submitCommand),
     reports: createReportActions(runtime, scheduler),
     settings: createSettingsActions(runtime),
     sync: createSyncActions(runtime, scheduler, pushChannel),

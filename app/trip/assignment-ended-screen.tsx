@@ -3,31 +3,24 @@ import { useTranslation } from "react-i18next";
 
 import { CallButton } from "@/components/chat/call-button";
 import { UnsentDataBanner } from "@/components/notices/unsent-data-banner";
-import { Button } from "@/components/ui/button";
+import { CloseDeliveryButton } from "@/components/summary/close-delivery-button";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { StateMessage } from "@/components/ui/state-view";
-import { useAppServices } from "@/hooks/app-context";
-import { useAction } from "@/hooks/use-action";
 import { useAssignmentEndReason, useDelivery } from "@/hooks/use-delivery";
 
 const REASON_ICONS = { released: "sync-alt", cancelled: "event-busy", left: "exit-to-app" } as const;
 
 export function AssignmentEndedScreen(): ReactElement | null {
   const { t } = useTranslation("app");
-  const services = useAppServices();
   const delivery = useDelivery();
   const reason = useAssignmentEndReason();
-  const close = useAction(() => services.delivery.closeDelivery());
   if (!delivery || !reason) return null;
 
   const phone = delivery.operator?.phone;
   return (
-    <ScrollScreen
-      contentClassName="pb-0"
-      footer={<Button label={t("general.ok")} isBusy={close.isPending} onPress={close.mutate} />}
-    >
+    <ScrollScreen contentClassName="pb-0" footer={<CloseDeliveryButton label={t("general.ok")} />}>
       <StateMessage
         icon={REASON_ICONS[reason]}
         tone="warning"

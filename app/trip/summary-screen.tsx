@@ -7,25 +7,21 @@ import { joinDetails } from "@/common/format/join-details";
 import { ChatButton } from "@/components/chat/chat-links";
 import { MapCard } from "@/components/map/map-card";
 import { UnsentDataBanner } from "@/components/notices/unsent-data-banner";
+import { CloseDeliveryButton } from "@/components/summary/close-delivery-button";
 import { ShareReportButton } from "@/components/summary/share-report-button";
 import { StatusHistory } from "@/components/summary/status-history";
 import { TripFigures } from "@/components/summary/trip-figures";
-import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { useAppServices } from "@/hooks/app-context";
-import { useAction } from "@/hooks/use-action";
 import { useDelivery } from "@/hooks/use-delivery";
 import { useTripSummary } from "@/hooks/use-trip-summary";
 
 export function SummaryScreen(): ReactElement | null {
   const { t } = useTranslation("app");
-  const services = useAppServices();
   const delivery = useDelivery();
   const { track, distanceKm } = useTripSummary();
   const stops = useMemo(() => delivery?.points.filter(isOperatorPoint) ?? [], [delivery?.points]);
-  const close = useAction(() => services.delivery.closeDelivery());
   if (!delivery) return null;
 
   return (
@@ -46,7 +42,7 @@ export function SummaryScreen(): ReactElement | null {
             </View>
             <ChatButton />
           </View>
-          <Button label={t("general.done")} isBusy={close.isPending} onPress={close.mutate} />
+          <CloseDeliveryButton label={t("general.done")} />
         </>
       }
     >

@@ -11,6 +11,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Modal } from "@/components/ui/modal";
 import { useAppServices } from "@/hooks/app-context";
 import { useAction } from "@/hooks/use-action";
+import { useDraftRecovery } from "@/hooks/use-interrupted-draft";
 import type { CameraHandle } from "@/lib/device/camera";
 import type { Picture } from "@/lib/device/photos";
 
@@ -27,13 +28,17 @@ interface PhotoCaptureProps {
 /** Takes a photo or picks one from the library, then shows it for review. */
 export function PhotoCapture({ title, acceptLabel, onAccept, onClose }: PhotoCaptureProps): ReactElement {
   const { t } = useTranslation("app");
-  const [picture, setPicture] = useState<Picture | null>(null);
-  const save = useAction(onAccept, { successFeedback: "success", hasInlineError: true });
+  const [picture, setPicture] = useState<Picture>();
+  const submitDraft = useDraftRecovery({ picture });
+  const save = useAction((accepted: Picture) => submitDraft(() => onAccept(accepted)), {
+    successFeedback: "success",
+    hasInlineError: true,
+  });
 
   function discardPicture(): void {
     if (save.isPending) return;
     save.reset();
-    setPicture(null);
+    setPicture(undefined);
   }
 
   return (

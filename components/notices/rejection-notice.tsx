@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { Text } from "@/components/ui/text";
 import { TopOverlay } from "@/components/ui/top-overlay";
 import { useAppServices } from "@/hooks/app-context";
 import { useAction } from "@/hooks/use-action";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useRejections } from "@/hooks/use-delivery";
+
+import { QuotedText } from "./quoted-text";
 
 /** Says why the server refused a queued command. It stays until the driver dismisses it. */
 export function RejectionNotice(): ReactElement | null {
@@ -33,14 +33,7 @@ export function RejectionNotice(): ReactElement | null {
           }
           detail={t([`common:error.${rejection.errorCode}`, "common:error.internal_error"])}
         />
-        {rejection.text ? (
-          <ScrollView
-            className="mb-2 max-h-28 grow-0 rounded-tile bg-background"
-            contentContainerClassName="p-3"
-          >
-            <Text selectable>{rejection.text}</Text>
-          </ScrollView>
-        ) : null}
+        {rejection.text ? <QuotedText text={rejection.text} /> : null}
         <Button
           label={t("general.ok")}
           variant="secondary"

@@ -1,10 +1,10 @@
-import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { NOTE_MAX_LENGTH } from "@/common/api/input-limits";
 import { PhotoCapture } from "@/components/camera/photo-capture";
+import { PictureThumbnail } from "@/components/photo/picture-thumbnail";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -41,9 +41,7 @@ export function NoteAndPhotoFields({ values: { note, picture }, onChange }: Stat
       </View>
       {picture && (
         <Card className="flex-row items-center gap-3 p-2">
-          <View className="h-14 w-14 overflow-hidden rounded-tile bg-fill">
-            <Image source={{ uri: picture.uri }} contentFit="cover" style={StyleSheet.absoluteFill} />
-          </View>
+          <PictureThumbnail picture={picture} />
           <Text variant="label" className="flex-1">
             {t("photo.attached")}
           </Text>

@@ -6,6 +6,7 @@ import { DEFAULT_STOP_MINUTES } from "@/constants/stops";
 import { useAppServices } from "@/hooks/app-context";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useDelivery } from "@/hooks/use-delivery";
+import { useDraftRecovery } from "@/hooks/use-interrupted-draft";
 import type { Picture } from "@/lib/device/photos";
 
 interface StatusFormValues {
@@ -46,11 +47,13 @@ export function useStatusForm(isBreak: boolean): StatusForm {
   const changeValues: StatusForm["changeValues"] = (changes) =>
     setValues((current) => ({ ...current, ...changes }));
 
+  const submitDraft = useDraftRecovery({ text: values.note, picture: values.picture });
   const save = useAction(
     async () => {
       const { status, note, picture, ...stop } = values;
       if (!status) throw new Error("cannot save the status form: no status is selected");
-      await services.delivery.changeStatus({ to: status, note, picture, ...(status === "STOPPED" && stop) });
+      const request = { to: status, note, picture, ...(status === "STOPPED" && stop) };
+      await submitDraft(() => services.delivery.changeStatus(request));
     },
     { successFeedback: "success", hasInlineError: true },
   );

@@ -1,21 +1,13 @@
-import { listMessages, type PhraseKey } from "@/common/api";
-import { countCharacters, MESSAGE_MAX_LENGTH } from "@/common/api/input-limits";
+import { listMessages } from "@/common/api";
 import { requireActiveDelivery } from "@/lib/delivery/delivery-selectors";
 import { restrictToDelivery } from "@/lib/delivery/delivery-state";
-import type { Picture } from "@/lib/device/photos";
 import type { SubmitCommand } from "@/lib/outbox/submit-command";
-import { createLocalError } from "@/lib/runtime/local-error";
 import { logFailure } from "@/lib/runtime/log-failure";
 import type { Runtime } from "@/lib/runtime/runtime";
 
 import { selectUnreadMessages } from "./chat-selectors";
+import { createMessagePayload, type MessageContent } from "./create-message-payload";
 import { mergeMessages } from "./merge-messages";
-
-export interface MessageContent {
-  text?: string;
-  phraseKey?: PhraseKey;
-  picture?: Picture;
-}
 
 export interface ChatActions {
   /** Sending text clears the draft. */
@@ -30,12 +22,10 @@ export function createChatActions(runtime: Runtime, submitCommand: SubmitCommand
   const { store } = runtime;
   const saveDraft = (draft: string): Promise<void> => store.applyChange(() => ({ draft }));
   return {
-    async sendMessage({ text: typedText = "", phraseKey, picture }) {
+    async sendMessage(content) {
       requireActiveDelivery(store.getState());
-      const text = typedText.trim();
-      validateMessage({ text, phraseKey, picture });
-      await submitCommand({ kind: "message", text: text || null, phraseKey: phraseKey ?? null }, picture);
-      if (text) await saveDraft("");
+      await submitCommand(createMessagePayload(content), content.picture);
+      if (content.text) await saveDraft("");
     },
     getDraft: () => store.getState().draft,
     saveDraft,
@@ -45,16 +35,6 @@ export function createChatActions(runtime: Runtime, submitCommand: SubmitCommand
     },
     loadOlderMessages: createHistoryPager(runtime),
   };
-}
-
-function validateMessage({ text = "", phraseKey, picture }: MessageContent): void {
-  if (!text && !phraseKey && !picture) {
-    throw createLocalError("message_empty", "message has no text, phraseKey or picture", 400);
-  }
-  const characterCount = countCharacters(text);
-  if (characterCount > MESSAGE_MAX_LENGTH) {
-    throw createLocalError("message_too_long", `text has ${characterCount} characters`, 400);
-  }
 }
 
 /** Cursors are opaque, so the first call pages through the stored messages until it reaches an older one. */

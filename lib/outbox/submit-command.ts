@@ -8,7 +8,11 @@ import type { CommandPayload, CommandPhoto } from "./command";
 import { createCommand } from "./create-command";
 
 /** Resolves once the driver's action is stored; sending follows in the background. */
-export type SubmitCommand = (payload: CommandPayload, picture?: Picture | null) => Promise<void>;
+export type SubmitCommand = (
+  payload: CommandPayload,
+  picture?: Picture | null,
+  occurredAt?: string,
+) => Promise<void>;
 
 export function createCommandSubmitter(runtime: Runtime, scheduler: SyncScheduler): SubmitCommand {
   const { device, store } = runtime;
@@ -19,8 +23,8 @@ export function createCommandSubmitter(runtime: Runtime, scheduler: SyncSchedule
 
   // Resizing a photo takes a moment, in which a later action must not overtake it.
   const mutex = new Mutex();
-  return async (payload, picture) => {
-    const command = createCommand(runtime, payload);
+  return async (payload, picture, occurredAt) => {
+    const command = createCommand(runtime, payload, occurredAt);
     await mutex.runExclusive(async () => {
       const photo = picture ? await storePhoto(picture) : null;
       await store.commitChange(({ outbox }) => ({ outbox: [...outbox, { ...command, photo }] }));

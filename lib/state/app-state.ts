@@ -10,6 +10,7 @@ import type {
   WeatherSnapshot,
 } from "@/common/api";
 import type { BorderEntries } from "@/lib/alerts/border-direction";
+import type { InterruptedDraft } from "@/lib/chat/interrupted-drafts";
 import type { NotificationTarget } from "@/lib/device/notifications";
 import type { PermissionGrants } from "@/lib/device/permissions";
 import type { Command, Rejection } from "@/lib/outbox/command";
@@ -31,6 +32,7 @@ export interface DeliveryState {
   messages: ChatMessage[];
   hasOlderMessages: boolean;
   draft: string;
+  interruptedDrafts: InterruptedDraft[];
   /** Oldest first. */
   alerts: AlertEvent[];
   readAlertClientIds: string[];
@@ -90,6 +92,7 @@ export const EMPTY_DELIVERY_STATE: DeliveryState = {
   messages: [],
   hasOlderMessages: false,
   draft: "",
+  interruptedDrafts: [],
   alerts: [],
   readAlertClientIds: [],
   recording: EMPTY_RECORDING,

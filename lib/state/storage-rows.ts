@@ -25,7 +25,7 @@ export const STORAGE_ROWS: StorageRow[] = [
       hasOlderMessages: hasOlderMessages || messages.length > MAX_STORED_MESSAGES,
     }),
   },
-  { key: "draft", fields: ["draft"] },
+  { key: "draft", fields: ["draft", "interruptedDrafts"] },
   { key: "alerts", fields: ["alerts", "readAlertClientIds"] },
   { key: "delivery", fields: ["snapshot", "joinedAtMs", "assignmentEndReason", "isHistoryLoaded"] },
   {

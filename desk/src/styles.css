@@ -29,6 +29,11 @@
   @apply -outline-offset-2;
 }
 
+/* An ancestor sets --map-inset-right to the width that a panel covers. */
+.maplibregl-map .maplibregl-ctrl-bottom-right {
+  @apply mr-[--map-inset-right];
+}
+
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
   @apply rounded-tl-lg bg-surface px-2 text-[11px] text-textSecondary;
 }

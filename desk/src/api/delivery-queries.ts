@@ -52,10 +52,11 @@ export function useProgress(delivery: Delivery | undefined): UseQueryResult<Deli
   });
 }
 
-export function useTrack(delivery: Delivery | undefined): UseQueryResult<Track> {
+export function useTrack(id: string | undefined): UseQueryResult<Track> {
+  const { data: delivery } = useDelivery(id);
   return useQuery({
-    queryKey: getDeliveryKey(delivery?.id, "track"),
-    queryFn: delivery ? () => extendTrack(delivery.id) : skipToken,
+    queryKey: getDeliveryKey(id, "track"),
+    queryFn: id ? () => extendTrack(id) : skipToken,
     refetchInterval: delivery && isEnRoute(delivery.status) && POSITION_POLL_INTERVAL_MS,
     staleTime: POSITION_POLL_INTERVAL_MS,
     structuralSharing: false,

@@ -54,7 +54,7 @@ export function DeskLayout(): ReactElement {
           {t("connection.lostDescription")}
         </p>
       )}
-      <main className="flex min-h-0 flex-1">
+      <main className="relative flex min-h-0 flex-1">
         <Outlet />
       </main>
     </div>

@@ -7,6 +7,7 @@ import type { Coordinate, FleetPosition } from "@/common/api";
 import { isEnRoute } from "@/common/delivery/status";
 import { joinDetails } from "@/common/format/join-details";
 import { formatPointName } from "@/common/presentation/describe-point";
+import { mergeClasses } from "@/common/presentation/merge-classes";
 import { useDelivery, useProgress, useTrack } from "@/desk/src/api/delivery-queries";
 import { useFleetPositions } from "@/desk/src/api/fleet-queries";
 import { useNow } from "@/desk/src/live/use-now";
@@ -53,7 +54,12 @@ export function FleetMap({ selectedDeliveryId, onSelect }: FleetMapProps): React
   }
 
   return (
-    <div className="relative min-w-0 flex-1">
+    <div
+      className={mergeClasses(
+        "relative isolate min-w-0 flex-1",
+        selectedDeliveryId && "min-[1180px]:[--map-inset-right:420px]",
+      )}
+    >
       <DeskMap
         subjectKey={selectedDeliveryId ?? "fleet"}
         subjectCoordinates={
@@ -88,7 +94,7 @@ function useDeliveryGeometry(deliveryId: string | undefined): DeliveryGeometry {
   const { format } = useLocalization();
   const { data: delivery } = useDelivery(deliveryId);
   const { data: progress } = useProgress(delivery);
-  const track = useTrack(delivery);
+  const track = useTrack(deliveryId);
   const points = delivery?.points;
   const namedPoints = useMemo(
     () => points?.map((point) => ({ ...point, name: formatPointName(format, point) })),

@@ -86,7 +86,7 @@ function ZoomButtons({ canFit, onFit }: { canFit: boolean; onFit(): void }): Rea
   const { t } = useLocalization();
   const map = useMap().current;
   return (
-    <div className="absolute right-3 top-3 z-10 flex flex-col rounded-xl border bg-surface p-0.5 shadow-sm [@media(pointer:coarse)]:*:size-11">
+    <div className="absolute right-3 top-3 z-10 mr-[--map-inset-right] flex flex-col rounded-xl border bg-surface p-0.5 shadow-sm [@media(pointer:coarse)]:*:size-11">
       <IconButton
         size="small"
         variant="ghost"

@@ -21,12 +21,15 @@ export function MapCamera({ coordinates, subjectKey, maxZoom = 8 }: MapCameraPro
   const hasCoordinates = coordinates.length > 0;
 
   const fitCoordinates = useEffectEvent(() => {
+    if (!map) return;
+    const container = map.getContainer();
+    const insetRightPx = parseFloat(getComputedStyle(container).getPropertyValue("--map-inset-right")) || 0;
+    map.setPadding({ top: 0, bottom: 0, left: 0, right: insetRightPx });
+
     const bounds = calculateBounds(coordinates);
-    // A panel can open in the same commit, before MapLibre's resize observer has run.
-    map?.resize();
-    if (!map || !bounds) return;
-    const { clientWidth, clientHeight } = map.getContainer();
-    const padding = Math.min(MAX_PADDING_PX, Math.min(clientWidth, clientHeight) * PADDING_FRACTION);
+    if (!bounds) return;
+    const shortEdgePx = Math.min(container.clientWidth - insetRightPx, container.clientHeight);
+    const padding = Math.min(MAX_PADDING_PX, shortEdgePx * PADDING_FRACTION);
     map.fitBounds(bounds, { padding, maxZoom, animate: false });
   });
 

@@ -52,7 +52,8 @@ export function DeliveryPanel({ deliveryId, section }: DeliveryPanelProps): Reac
   return (
     <section
       aria-label={t("detail.label")}
-      className="relative flex w-[420px] shrink-0 flex-col overflow-y-auto max-[1179px]:border-r min-[1180px]:order-last min-[1180px]:border-l 2xl:w-[460px]"
+      // The panel covers the map or the list, because resizing a WebGL canvas blocks the main thread.
+      className="absolute inset-y-0 z-20 flex w-[420px] flex-col overflow-y-auto bg-surface max-[1179px]:border-r min-[1180px]:right-0 min-[1180px]:border-l"
     >
       <IconButton
         size="small"

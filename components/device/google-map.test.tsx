@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import MapView, { Circle, Marker, Polyline } from "react-native-maps";
 
 import type { MapProps } from "@/lib/device/map";
@@ -139,3 +140,24 @@ it("turns the truck marker to its heading", () => {
 
   expect(screen.UNSAFE_getByType(Marker).props.rotation).toBe(270);
 });
+
+it("passes a marker's image in the prop that the platform draws once", () => {
+  renderReadyMap({ points: [] });
+
+  expect(screen.UNSAFE_getByType(Marker).props).toHaveProperty(Platform.OS === "ios" ? "icon" : "image");
+});
+
+it.each([
+  { change: "is added", initialPosition: null, expectsRemount: true },
+  { change: "moves", initialPosition: { lat: 51, lon: 21, heading: 270 }, expectsRemount: false },
+])(
+  "remounts the other features when the truck $change: $expectsRemount",
+  ({ initialPosition, expectsRemount }) => {
+    renderReadyMap({ position: initialPosition });
+    const initialCircle = screen.UNSAFE_getByType(Circle);
+
+    screen.rerender(<GoogleMap {...PROPS} />);
+
+    expect(screen.UNSAFE_getByType(Circle) !== initialCircle).toBe(expectsRemount);
+  },
+);

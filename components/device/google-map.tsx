@@ -3,24 +3,20 @@ import { StyleSheet } from "react-native";
 import MapView, { PROVIDER_GOOGLE } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { POINT_APPEARANCE } from "@/common/presentation/appearance";
 import type { MapProps } from "@/lib/device/map";
-import { getPalette } from "@/theme.config";
 
 import { MAP_STYLES } from "./google-map-style";
 import { listContentCoordinates } from "./map-content";
-import { convertCoordinate, MapLine } from "./map-line";
-import { PointMarker, TruckMarker } from "./map-markers";
+import { MapFeatures } from "./map-features";
+import { convertCoordinate } from "./map-line";
 
 const FOLLOW_ZOOM = 10;
 /** Fitting a single point would otherwise zoom in to a few metres. */
 const MAX_ZOOM = 17;
 const FIT_PADDING = { top: 24, right: 24, bottom: 24, left: 24 };
-const TRACK_GAP_ALPHA = "59";
 
 export function GoogleMap(props: MapProps): ReactElement {
   const { position, route, track, points, cameraMode, colorScheme, onDrag } = props;
-  const palette = getPalette(colorScheme);
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
   const [isMapCreated, setIsMapCreated] = useState(false);
@@ -63,24 +59,7 @@ export function GoogleMap(props: MapProps): ReactElement {
       onLayout={({ nativeEvent }) => setHasLayout((hadLayout) => hadLayout || nativeEvent.layout.height > 0)}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && onDrag?.()}
     >
-      <MapLine coordinates={route.driven} color={palette.textSecondary} />
-      <MapLine coordinates={route.remaining} color={palette.brand} />
-      {track.map(({ coordinates, isGap }, index) => (
-        <MapLine
-          key={index}
-          coordinates={coordinates}
-          color={isGap ? `${palette.brand}${TRACK_GAP_ALPHA}` : palette.brand}
-        />
-      ))}
-      {points.map((point) => (
-        <PointMarker
-          key={point.id}
-          point={point}
-          isNext={point.id === props.nextPointId}
-          radiusColor={palette[POINT_APPEARANCE[point.type].tone]}
-        />
-      ))}
-      {position && <TruckMarker position={position} />}
+      {isReady && <MapFeatures {...props} />}
     </MapView>
   );
 }

@@ -14,8 +14,7 @@ export function convertCoordinate([longitude, latitude]: Coordinate): LatLng {
   return { latitude, longitude };
 }
 
-export const MapLine = memo(function MapLine({ coordinates, color }: MapLineProps): ReactElement | null {
-  if (coordinates.length < 2) return null;
+export const MapLine = memo(function MapLine({ coordinates, color }: MapLineProps): ReactElement {
   return (
     <Polyline coordinates={coordinates.map(convertCoordinate)} strokeColor={color} strokeWidth={LINE_WIDTH} />
   );

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
-import { Circle, Marker } from "react-native-maps";
+import { Platform } from "react-native";
+import { Circle, type MapMarkerProps, Marker } from "react-native-maps";
 
 import { isOperatorPoint } from "@/common/delivery/points";
 import type { MapPoint, MapPosition } from "@/lib/device/map";
@@ -16,6 +17,11 @@ const MARKER_IMAGES = {
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const RADIUS_FILL_ALPHA = "1F";
+
+/** On iOS, `image` becomes a view that is redrawn on every frame. Android has no `icon`. */
+function createImageProps(image: number): Pick<MapMarkerProps, "icon" | "image"> {
+  return Platform.OS === "ios" ? { icon: image } : { image };
+}
 
 function selectPointImage(point: MapPoint, isNext: boolean): number {
   if (!isOperatorPoint(point)) return MARKER_IMAGES.generatedPoint;
@@ -47,7 +53,7 @@ export const PointMarker = memo(function PointMarker({
       <Marker
         coordinate={center}
         title={point.name}
-        image={selectPointImage(point, isNext)}
+        {...createImageProps(selectPointImage(point, isNext))}
         anchor={CENTER_ANCHOR}
         zIndex={isNext ? 1 : 0}
       />
@@ -59,7 +65,7 @@ export function TruckMarker({ position }: { position: MapPosition }): ReactEleme
   return (
     <Marker
       coordinate={{ latitude: position.lat, longitude: position.lon }}
-      image={position.heading === null ? MARKER_IMAGES.truck : MARKER_IMAGES.truckWithHeading}
+      {...createImageProps(position.heading === null ? MARKER_IMAGES.truck : MARKER_IMAGES.truckWithHeading)}
       anchor={CENTER_ANCHOR}
       rotation={position.heading ?? 0}
       flat

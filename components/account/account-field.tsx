@@ -25,6 +25,7 @@ interface AccountFieldProps {
   name: AccountFieldName;
   label: string;
   hint?: string;
+  validateValue: (value: string) => string | undefined;
   isLast: boolean;
   onReturnKey: () => void;
 }
@@ -34,6 +35,7 @@ export function AccountField({
   name,
   label,
   hint,
+  validateValue,
   isLast,
   onReturnKey,
 }: AccountFieldProps): ReactElement {
@@ -41,7 +43,7 @@ export function AccountField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { validate: validateValue } });
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = name === "password" || name === "newPassword";
   const helpText = error?.message ?? hint;

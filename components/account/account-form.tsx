@@ -21,7 +21,7 @@ interface AccountFormProps extends PropsWithChildren {
 }
 
 export function AccountForm({
-  state: { form, fields, submitForm, isPending, isSaved, formErrorText },
+  state: { form, fields, validateField, submitForm, isPending, isSaved, formErrorText },
   header,
   introduction,
   submitLabel,
@@ -51,6 +51,7 @@ export function AccountForm({
               name={name}
               label={label}
               hint={hint}
+              validateValue={(value) => validateField(name, value)}
               isLast={!nextField}
               onReturnKey={nextField ? () => form.setFocus(nextField.name) : submitForm}
             />

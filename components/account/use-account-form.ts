@@ -1,7 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod/v3";
 
 import type { ErrorCode } from "@/common/api";
 import { ApiError } from "@/common/api/api-error";
@@ -23,6 +21,8 @@ const FIELD_BY_ERROR_CODE: Partial<Record<ErrorCode, AccountFieldName>> = {
 export interface AccountFormState<Name extends AccountFieldName> {
   form: UseFormReturn<Record<string, string>>;
   fields: readonly FieldDefinition<Name>[];
+  /** Returns the error message for an invalid `value`. */
+  validateField: (name: AccountFieldName, value: string) => string | undefined;
   submitForm: () => void;
   isPending: boolean;
   isSaved: boolean;
@@ -45,9 +45,6 @@ export function useAccountForm<Name extends AccountFieldName>(
   const { t } = useTranslation();
   const schemas = createAccountFields({ t });
   const form = useForm<Record<string, string>>({
-    resolver: zodResolver(
-      z.object(Object.fromEntries<z.ZodType<string>>(fields.map(({ name }) => [name, schemas[name]]))),
-    ),
     defaultValues: Object.fromEntries(fields.map(({ name, defaultValue }) => [name, defaultValue ?? ""])),
   });
   const save = useAction<Record<string, string>>(saveValues, {
@@ -65,14 +62,19 @@ export function useAccountForm<Name extends AccountFieldName>(
     if (name) form.setError(name, { message: describeError({ t }, error) }, { shouldFocus: true });
   }
 
+  function saveParsedValues(values: Record<string, string>): void {
+    const entries = fields.map(({ name }) => [name, schemas[name].parse(values[name])]);
+    save.mutate(Object.fromEntries(entries), { onError: showFieldError });
+  }
+
   function submitForm(): void {
-    if (!save.isPending)
-      void form.handleSubmit((values) => save.mutate(values, { onError: showFieldError }))();
+    if (!save.isPending) void form.handleSubmit(saveParsedValues)();
   }
 
   return {
     form,
     fields,
+    validateField: (name, value) => schemas[name].safeParse(value).error?.issues[0]?.message,
     submitForm,
     isPending: save.isPending,
     isSaved: save.isSuccess,

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { describeError } from "@/common/presentation/describe-error";
 import type { HapticFeedback } from "@/lib/device/haptics";
+import { StorageWriteError } from "@/lib/state/versioned-storage";
 
 import { useAppServices } from "./app-context";
 import { useToast } from "./use-toast";
@@ -23,6 +24,8 @@ export function useAction<Input = void, Result = unknown>(
   const { t } = useTranslation();
   const { haptics } = useAppServices().device;
   const showToast = useToast();
+  const describeFailure = (error: Error): string =>
+    error instanceof StorageWriteError ? t("general.saveFailed", { ns: "app" }) : describeError({ t }, error);
   const mutation = useMutation({
     mutationFn: async (input: Input) => runAction(input),
     // The input can be a password, which must not stay in the mutation cache.
@@ -32,8 +35,8 @@ export function useAction<Input = void, Result = unknown>(
     },
     onError: (error) => {
       haptics.playFeedback("error");
-      if (!hasInlineError) showToast({ icon: "error", tone: "danger", title: describeError({ t }, error) });
+      if (!hasInlineError) showToast({ icon: "error", tone: "danger", title: describeFailure(error) });
     },
   });
-  return { ...mutation, errorText: mutation.error ? describeError({ t }, mutation.error) : null };
+  return { ...mutation, errorText: mutation.error ? describeFailure(mutation.error) : null };
 }

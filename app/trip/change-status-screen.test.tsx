@@ -97,6 +97,18 @@ it("leads from the second confirmation through Summary to Code entry", async () 
   expect(await screen.findByText("Enter your delivery code")).toBeOnTheScreen();
 });
 
+it("offers no draft for a note that the driver confirmed with UNLOADED", async () => {
+  await selectOption(/^Unloaded/);
+  await fillField(NOTE_LABEL, "Signed at dock 9");
+  await tapButton("Confirm: Unloaded");
+
+  await tapButton("Yes, it is unloaded");
+  await screen.findByText("Delivered");
+  await applyChange(() => phone.flushPromises());
+
+  expect(screen.queryByText("Send this to your dispatcher?")).not.toBeOnTheScreen();
+});
+
 it("asks before Back discards a typed note", async () => {
   await fillField(NOTE_LABEL, "Flat tyre");
 
@@ -112,7 +124,7 @@ it("shows a failed save and keeps the note", async () => {
 
   await tapButton("Confirm: Problem");
 
-  expect(await screen.findByRole("alert")).toBeOnTheScreen();
+  expect(await screen.findByRole("alert")).toHaveTextContent(/Not saved. Free some storage/);
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Flat tyre");
 });
 

@@ -4,6 +4,8 @@ import { logFailure } from "@/lib/runtime/log-failure";
 /** Stored with each row. A release that changes a row's shape increments it and migrates in `readRow`. */
 const STORAGE_VERSION = 1;
 
+export class StorageWriteError extends Error {}
+
 /** Returns null for a missing or corrupt row, and rejects when the storage is unreadable. */
 export async function readRow<Value>(storage: KeyValueStorage, key: string): Promise<Value | null> {
   const serializedRow = await storage.getItem(key);
@@ -16,6 +18,10 @@ export async function readRow<Value>(storage: KeyValueStorage, key: string): Pro
   }
 }
 
-export function writeRow(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {
-  return storage.setItem(key, JSON.stringify({ version: STORAGE_VERSION, value }));
+export async function writeRow(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {
+  try {
+    await storage.setItem(key, JSON.stringify({ version: STORAGE_VERSION, value }));
+  } catch (error) {
+    throw new StorageWriteError(`write storage row ${key}: ${String(error)}`);
+  }
 }

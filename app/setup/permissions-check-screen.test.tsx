@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 
 import type { PermissionGrants } from "@/lib/device/permissions";
 import { joinFakeDelivery } from "@/tests/fixtures/fake-api-trip";
@@ -54,8 +53,14 @@ it("does not block Start delivery for notifications, battery saving or power", a
   expect(await findButton("Start delivery")).toBeEnabled();
 });
 
-it("lists the battery exemption only on Android", async () => {
-  await renderPermissionsCheck({});
+it.each([
+  { batteryExemption: false, expectedRowCount: 1 },
+  { batteryExemption: true, expectedRowCount: 0 },
+])(
+  "lists $expectedRowCount battery rows when the exemption is $batteryExemption",
+  async ({ batteryExemption, expectedRowCount }) => {
+    await renderPermissionsCheck({ batteryExemption });
 
-  expect(screen.queryAllByText("Unrestricted battery use")).toHaveLength(Platform.OS === "android" ? 1 : 0);
-});
+    expect(screen.queryAllByText("Battery saving")).toHaveLength(expectedRowCount);
+  },
+);

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { CheckMark } from "@/components/checklist/check-mark";
 import { Button } from "@/components/ui/button";
@@ -23,9 +22,7 @@ const PERMISSION_ITEMS: readonly PermissionItem[] = [
   { kind: "preciseLocation", icon: "place", tone: "info" },
   { kind: "locationServices", icon: "satellite-alt", tone: "info" },
   { kind: "notifications", icon: "notifications", tone: "accent" },
-  ...(Platform.OS === "android"
-    ? ([{ kind: "batteryExemption", icon: "battery-saver", tone: "success" }] as const)
-    : []),
+  { kind: "batteryExemption", icon: "battery-saver", tone: "success" },
 ];
 
 /** The permission that blocks tracking comes first, then the other missing ones, then the granted ones. */
@@ -34,9 +31,11 @@ export function PermissionList(): ReactElement {
   const isUnplugged = useIsUnplugged();
   const { requestPermission, disclosureSheet } = usePermissionRequest();
   const blockingItem = PERMISSION_ITEMS.find(({ kind }) => kind === missingLocationPermission);
-  const otherItems = PERMISSION_ITEMS.filter((item) => item !== blockingItem).sort(
-    (first, second) => Number(grants[first.kind]) - Number(grants[second.kind]),
-  );
+  // The battery exemption is listed only while it is missing, because iOS has no such setting.
+  const listedItems = PERMISSION_ITEMS.filter(({ kind }) => kind !== "batteryExemption" || !grants[kind]);
+  const otherItems = listedItems
+    .filter((item) => item !== blockingItem)
+    .sort((first, second) => Number(grants[first.kind]) - Number(grants[second.kind]));
   const isPowerFirst = isUnplugged && !blockingItem;
 
   return (

@@ -72,7 +72,8 @@ export function HealthSheet({ health, onClose }: HealthSheetProps): ReactElement
         <ActionBanner
           icon="battery-saver"
           tone="warning"
-          title={t("permissions.batteryExemption.reason")}
+          title={t("permissions.batteryExemption.title")}
+          message={t("permissions.batteryExemption.reason")}
           actionLabel={t("permissions.fix")}
           onPress={() => requestPermission("batteryExemption")}
         />

@@ -1,9 +1,8 @@
 import { isBatteryOptimizationEnabledAsync } from "expo-battery";
-import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { openSettings } from "expo-linking";
 import * as Location from "expo-location";
 import * as Notifications from "expo-notifications";
-import { AppState, Platform } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 
 import type { PermissionKind, PermissionService } from "../permissions";
 
@@ -34,8 +33,10 @@ async function requestPreciseLocation(): Promise<void> {
 }
 
 /** iOS lets an app open only its own settings page. */
-async function openSystemSettings(androidAction: ActivityAction): Promise<void> {
-  await (Platform.OS === "android" ? startActivityAsync(androidAction) : openSettings());
+function openLocationSettings(): Promise<void> {
+  return Platform.OS === "android"
+    ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+    : openSettings();
 }
 
 const PERMISSION_REQUESTS: Record<PermissionKind, () => Promise<void>> = {
@@ -44,10 +45,11 @@ const PERMISSION_REQUESTS: Record<PermissionKind, () => Promise<void>> = {
   backgroundLocation: () =>
     promptOrOpenSettings(Location.getBackgroundPermissionsAsync, Location.requestBackgroundPermissionsAsync),
   preciseLocation: requestPreciseLocation,
-  locationServices: () => openSystemSettings(ActivityAction.LOCATION_SOURCE_SETTINGS),
+  locationServices: openLocationSettings,
   notifications: () =>
     promptOrOpenSettings(Notifications.getPermissionsAsync, Notifications.requestPermissionsAsync),
-  batteryExemption: () => openSystemSettings(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS),
+  // Android's battery optimisation list opens with a filter that hides every optimised app.
+  batteryExemption: () => openSettings(),
 };
 
 export const permissionService: PermissionService = {

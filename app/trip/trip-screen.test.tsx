@@ -98,6 +98,17 @@ it("shows only the most urgent banner in full on a small phone", async () => {
   expect(await findButton("More notices: Plug in your phone. Notifications are off.")).toBeOnTheScreen();
 });
 
+it("says that the phone is not charging while a more urgent banner is shown", async () => {
+  const { device } = await renderTrip();
+
+  await applyChange(() => {
+    device.permissions.setGrants({ locationServices: false });
+    device.battery.setState({ charging: false });
+  });
+
+  expect(screen.getByText("Not charging")).toBeOnTheScreen();
+});
+
 it("requests the lost permission from the location banner", async () => {
   const { device } = await renderTrip();
   device.permissions.setGrants({ preciseLocation: false });

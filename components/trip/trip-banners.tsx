@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
@@ -6,6 +6,7 @@ import { ActionBanner, Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
 
 import type { TripBanner } from "./use-trip-banners";
 
@@ -20,7 +21,6 @@ export function TripBannerView({ banner, onBeforeAction }: TripBannerViewProps):
   return (
     <ActionBanner
       {...banner}
-
       onPress={() => {
         onBeforeAction?.();
         onPress();
@@ -43,8 +43,15 @@ export function CollapsedBanners({ banners }: { banners: TripBanner[] }): ReactE
         className="active:opacity-70"
       >
         <Pill className="gap-0.5 px-3">
-          {banners.map(({ icon, tone }) => (
-            <Icon key={icon} name={icon} color={tone} size={22} />
+          {banners.map(({ icon, tone, collapsedLabel }) => (
+            <Fragment key={icon}>
+              <Icon name={icon} color={tone} size={22} />
+              {collapsedLabel ? (
+                <Text variant="secondaryLabel" tone={tone} maxFontSizeMultiplier={1.3} className="pr-1">
+                  {collapsedLabel}
+                </Text>
+              ) : null}
+            </Fragment>
           ))}
         </Pill>
       </Pressable>

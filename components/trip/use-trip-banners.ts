@@ -10,7 +10,11 @@ import { useIsUnplugged, usePermissions } from "@/hooks/use-device-status";
 import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useIsBreakSuggested } from "@/hooks/use-trip";
 
-export type TripBanner = BannerProps & Partial<ActionBannerProps>;
+export type TripBanner = BannerProps &
+  Partial<ActionBannerProps> & {
+    /** Shown beside the icon while the banner is collapsed. */
+    collapsedLabel?: string;
+  };
 
 interface TripBanners {
   expandedBanners: TripBanner[];
@@ -54,6 +58,7 @@ export function useTripBanners(): TripBanners {
       tone: "warning",
       title: t("trip.powerTitle"),
       message: t("trip.powerMessage"),
+      collapsedLabel: t("trip.notCharging"),
     });
   if (notificationsOffBanner) banners.push(notificationsOffBanner);
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AccountSection } from "@/components/settings/account-section";
 import { PreferenceSections } from "@/components/settings/preference-sections";
-import { ListGroup } from "@/components/ui/list-group";
+import { Divider, ListGroup } from "@/components/ui/list-group";
 import { LinkRow } from "@/components/ui/list-row";
 import { BackButton, ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
@@ -17,7 +17,15 @@ export function SettingsScreen(): ReactElement {
   const isInTab = useIsInTab();
   const { user } = useSession();
   return (
-    <ScrollScreen header={<ScreenHeader title={t("settings.title")} leading={!isInTab && <BackButton />} />}>
+    <ScrollScreen
+      contentClassName="pt-3"
+      header={
+        <>
+          <ScreenHeader title={t("settings.title")} leading={!isInTab && <BackButton />} />
+          <Divider />
+        </>
+      }
+    >
       <ListGroup>
         {user && (
           <LinkRow

@@ -37,6 +37,7 @@ export function AlertDetail({ alert }: AlertFactsProps): ReactElement {
   const { alerts } = useAppServices();
   const { icon, tone, title, detail, advice } = useAlertDescription(alert);
   const { mutate: markRead } = useAction((clientId: string) => alerts.markAlertsRead([clientId]));
+  const isTitleLong = title.length > LONG_NAME_LENGTH;
   const Facts = FACTS_BY_TYPE[alert.type];
 
   useEffect(() => {
@@ -58,9 +59,9 @@ export function AlertDetail({ alert }: AlertFactsProps): ReactElement {
       footer={<AlertAction alert={alert} />}
     >
       <View className="flex-row items-center gap-3 pb-1">
-        <IconTile icon={icon} tone={tone} size="medium" />
+        {!isTitleLong && <IconTile icon={icon} tone={tone} size="medium" />}
         <View className="flex-1">
-          <Text role="heading" variant={title.length > LONG_NAME_LENGTH ? "heading" : "title"}>
+          <Text role="heading" variant={isTitleLong ? "heading" : "title"}>
             {title}
           </Text>
           {/* The facts of a status alert already name its author and note. */}

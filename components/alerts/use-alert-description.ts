@@ -20,6 +20,7 @@ export function useAlertDescription(alert: DriverAlert): AlertDescription {
   if (!problem?.resolvedAt) return description;
   return {
     ...description,
+    tone: "textSecondary",
     title: formatProblemTitle(format, problem, Date.parse(problem.resolvedAt)),
     detail: t("alerts.resolved"),
     advice: null,

@@ -81,6 +81,8 @@ export function MessageList({ operatorName }: { operatorName: string | undefined
         );
       }}
       contentContainerClassName="px-4 py-2"
+      // Android's default of true prevents selecting a message's text.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHOR}

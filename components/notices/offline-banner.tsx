@@ -16,7 +16,7 @@ export function OfflineBanner({ message, className }: OfflineBannerProps): React
   if (useIsOnline()) return null;
   return (
     <View className={className}>
-      <Banner icon="cloud-off" tone="warning" title={t("offline.title")} message={message} />
+      <Banner icon="cloud-off" tone="warning" title={t("offline.title")} message={message} density="dense" />
     </View>
   );
 }

@@ -19,7 +19,7 @@ export function ArrivalTime({ arrival }: { arrival: PointArrival | null }): Reac
 
   const time = formatDateTime(format, arrival.arrivesAt, nowMs);
   return (
-    <View accessible className="grow basis-24">
+    <View accessible className="grow basis-28">
       <Text variant="heading" isNumeric aria-label={t("tasks.arrivesAt", { time })} className="text-right">
         {time}
       </Text>

@@ -34,7 +34,7 @@ export function TimelineRow({
       </View>
       <View className={mergeClasses("flex-1", !isLast && "pb-4")}>
         <View className="flex-row items-start gap-2">
-          <Text variant="label" className="flex-1">
+          <Text variant="label" className="min-w-0 flex-1">
             {title}
           </Text>
           {titleTrailing}

@@ -1674,6 +1674,7 @@ components:
         - arrivedAt
         - departedAt
         - doneAt
+        - late
       properties:
         id: { type: string, format: uuid }
         deliveryId: { type: string, format: uuid }
@@ -1707,6 +1708,9 @@ components:
         arrivedAt: { type: string, format: date-time, nullable: true }
         departedAt: { type: string, format: date-time, nullable: true }
         doneAt: { type: string, format: date-time, nullable: true }
+        late:
+          type: boolean
+          description: The state was queued on the phone and received after the delivery or assignment ended.
 
     PointInput:
       type: object

@@ -105,7 +105,8 @@ CREATE TABLE points (
     to_country      text,
     arrived_at      timestamptz,
     departed_at     timestamptz,
-    done_at         timestamptz
+    done_at         timestamptz,
+    late            boolean NOT NULL DEFAULT false
 );
 
 CREATE INDEX points_delivery_idx ON points (delivery_id);

@@ -116,7 +116,7 @@ function createAlertEntries({ t, format }: TimelineContext, alert: AlertEvent): 
 
 function createPointEntries(
   { t, format }: TimelineContext,
-  { id, name, arrivedAt, departedAt, doneAt }: Point,
+  { id, name, arrivedAt, departedAt, doneAt, late }: Point,
 ): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
   if (doneAt)
@@ -126,7 +126,7 @@ function createPointEntries(
       icon: MdCheck,
       tone: "success",
       title: name,
-      detail: t("timeline.stopDone"),
+      detail: joinDetails(t("timeline.stopDone"), late && t("chat.late")),
     });
   if (arrivedAt && departedAt) {
     const duration = formatElapsedTime(format, arrivedAt, departedAt);

@@ -57,6 +57,9 @@ func (s *Service) runPointCommand(
 		if err := change.discardVisitAtStart(&point); err != nil {
 			return apitypes.Point{}, err
 		}
+		if point.State != previous.State {
+			point.Late = change.IsLate()
+		}
 		return change.saveVisit(previous, point)
 	})
 }

@@ -78,6 +78,21 @@ func TestQueuedCompletionArrivesAfterTheOperatorUnloaded(t *testing.T) {
 	assert.Equal(t, queuedCompletion.OccurredAt, mustSetState(t, trip.Driver, task, queuedCompletion).DoneAt)
 }
 
+func TestCompletionAfterUnloadingIsMarkedLate(t *testing.T) {
+	t.Parallel()
+	trip, task := mustStartWithTask(t)
+	trip.MustChangeStatus(t, trip.Operator, apitypes.DeliveryStatusUnloaded)
+
+	assert.True(t, mustSetState(t, trip.Driver, task, queueCommand(trip, completion)).Late)
+}
+
+func TestCompletionEnRouteIsNotMarkedLate(t *testing.T) {
+	t.Parallel()
+	trip, task := mustStartWithTask(t)
+
+	assert.False(t, mustSetState(t, trip.Driver, task, queueCommand(trip, completion)).Late)
+}
+
 func TestFormerDriversVisitBeforeTheReleaseArrives(t *testing.T) {
 	t.Parallel()
 	trip, task := mustStartWithTask(t)

@@ -3,7 +3,6 @@ import { defineTask } from "expo-task-manager";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-background-task", () => ({}));
-jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("react-native-maps", () => ({}));

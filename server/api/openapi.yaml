@@ -2468,6 +2468,9 @@ components:
         - openProblems
         - unacknowledgedProblems
         - unreadMessages
+        - unreadNotStarted
+        - unreadUnloaded
+        - unreadCancelled
       properties:
         active: { type: integer }
         needsAttention:
@@ -2479,6 +2482,15 @@ components:
         openProblems: { type: integer }
         unacknowledgedProblems: { type: integer }
         unreadMessages: { type: integer }
+        unreadNotStarted:
+          type: integer
+          description: The part of `unreadMessages` in that view.
+        unreadUnloaded:
+          type: integer
+          description: The part of `unreadMessages` in that view.
+        unreadCancelled:
+          type: integer
+          description: The part of `unreadMessages` in that view.
 
     FleetPosition:
       type: object

@@ -70,6 +70,16 @@ describe("notification taps", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it("closes an open sheet", async () => {
+    const phone = await startTripWithAlertAndMessage();
+    await renderApp(phone);
+    await tapButton(/^Nothing sent yet/);
+
+    await applyChange(() => phone.device.notifications.tapNotification({ target: { subject: "chat" } }));
+
+    expect(screen.queryByTestId("modal", { includeHiddenElements: true })).toBeNull();
+  });
+
   it("opens the chat while another screen covers the tabs", async () => {
     const phone = await startTripWithAlertAndMessage();
     await renderApp(phone);

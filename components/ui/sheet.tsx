@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
@@ -25,6 +26,11 @@ export function Sheet({ title, message, appearance, footer, onClose, children }:
   const { t } = useTranslation("app");
   const insets = useSafeAreaInsets();
   const { isOverflowing, measurementProps } = useScrollOverflow();
+  const navigation = useNavigation();
+
+  // A modal would otherwise cover the screen that a tapped notification opens.
+  useEffect(() => navigation.addListener("blur", () => onClose()), [navigation, onClose]);
+
   return (
     <Modal onClose={onClose}>
       <View className="flex-1 bg-scrim/60" style={{ paddingTop: insets.top }}>

@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
-import { InterruptedDraftNotice } from "@/components/notices/interrupted-draft-notice";
+import { InterruptedDraftOverlay } from "@/components/notices/interrupted-draft-notice";
 import { RejectionNotice } from "@/components/notices/rejection-notice";
 import { SystemThemeProvider } from "@/components/ui/theme-provider";
 import { ToastProvider } from "@/components/ui/toast-provider";
@@ -29,7 +29,7 @@ export function AppRoot({ services, components }: AppRootProps): ReactElement {
                 <ToastProvider>
                   <AppNavigation />
                   <RejectionNotice />
-                  <InterruptedDraftNotice />
+                  <InterruptedDraftOverlay />
                 </ToastProvider>
               </ErrorBoundary>
             </SystemThemeProvider>

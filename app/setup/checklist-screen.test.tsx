@@ -34,7 +34,7 @@ it("shows a failed save and leaves the item unchecked", async () => {
 
   await userEvent.press(screen.getByRole("checkbox", { name: "Tyres" }));
 
-  expect(await screen.findByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Not saved. Free some storage/)).toBeOnTheScreen();
   expect(screen.getByRole("checkbox", { name: "Tyres" })).not.toBeChecked();
 });
 

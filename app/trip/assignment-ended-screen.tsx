@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CallButton } from "@/components/chat/call-button";
+import { InterruptedDraftNotice } from "@/components/notices/interrupted-draft-notice";
 import { UnsentDataBanner } from "@/components/notices/unsent-data-banner";
 import { CloseDeliveryButton } from "@/components/summary/close-delivery-button";
 import { ListGroup } from "@/components/ui/list-group";
@@ -20,7 +21,8 @@ export function AssignmentEndedScreen(): ReactElement | null {
 
   const phone = delivery.operator?.phone;
   return (
-    <ScrollScreen contentClassName="pb-0" footer={<CloseDeliveryButton label={t("general.ok")} />}>
+    <ScrollScreen contentClassName="pb-0 pt-3" footer={<CloseDeliveryButton label={t("general.ok")} />}>
+      <InterruptedDraftNotice />
       <StateMessage
         icon={REASON_ICONS[reason]}
         tone="warning"

@@ -6,6 +6,7 @@ import { isOperatorPoint } from "@/common/delivery/points";
 import { joinDetails } from "@/common/format/join-details";
 import { ChatButton } from "@/components/chat/chat-links";
 import { MapCard } from "@/components/map/map-card";
+import { InterruptedDraftNotice } from "@/components/notices/interrupted-draft-notice";
 import { UnsentDataBanner } from "@/components/notices/unsent-data-banner";
 import { CloseDeliveryButton } from "@/components/summary/close-delivery-button";
 import { ShareReportButton } from "@/components/summary/share-report-button";
@@ -46,6 +47,7 @@ export function SummaryScreen(): ReactElement | null {
         </>
       }
     >
+      <InterruptedDraftNotice />
       <UnsentDataBanner />
       {track.length > 0 && <MapCard accessibilityLabel={t("summary.map")} track={track} points={stops} />}
       <TripFigures delivery={delivery} distanceKm={distanceKm} />

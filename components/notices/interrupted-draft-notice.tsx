@@ -18,14 +18,24 @@ import type { InterruptedDraft } from "@/lib/chat/interrupted-drafts";
 
 import { QuotedText } from "./quoted-text";
 
-/** Offers to send or discard a draft. It waits for RejectionNotice, which has the same position. */
+/** Offers to send or discard the next interrupted draft. */
 export function InterruptedDraftNotice(): ReactElement | null {
   const draft = useInterruptedDraft();
+  return draft && <DraftCard key={draft.picture?.uri ?? draft.text} draft={draft} />;
+}
+
+/**
+ * The notice during a delivery, as after an expired session; the screens of an ended delivery include it themselves.
+ * It waits for RejectionNotice, which has the same position.
+ */
+export function InterruptedDraftOverlay(): ReactElement | null {
+  const draft = useInterruptedDraft();
   const rejections = useRejections();
-  if (!draft || rejections.length > 0) return null;
+  const { hasActiveDelivery } = useSession();
+  if (!draft || !hasActiveDelivery || rejections.length > 0) return null;
   return (
-    <TopOverlay key={draft.picture?.uri ?? draft.text}>
-      <DraftCard draft={draft} />
+    <TopOverlay>
+      <InterruptedDraftNotice />
     </TopOverlay>
   );
 }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { type ChatMessage, listMessages, releaseDelivery } from "@/common/api";
+import type { AppStore } from "@/lib/state/app-store";
 import { applyChange, renderApp } from "@/tests/fixtures/render-app";
 import { fillField, findButton, openTab, takePhoto, tapButton } from "@/tests/fixtures/user-actions";
 import type { TestTrip } from "@/tests/sync/support/test-trip";
@@ -83,6 +84,18 @@ it("offers a status note again after a restart", async () => {
 
   await phone.restartApp();
   await renderApp(phone);
+
+  expect(await screen.findByText(TEXT)).toBeOnTheScreen();
+});
+
+it("offers a status note after the driver signs in again", async () => {
+  const store = phone.services.store as AppStore;
+  await typeStatusNote();
+  await applyChange(() => store.applyChange(() => ({ isSessionExpired: true })));
+  await screen.findByText("Please sign in again.");
+  expect(screen.queryByText(TEXT)).not.toBeOnTheScreen();
+
+  await applyChange(() => store.applyChange(() => ({ isSessionExpired: false })));
 
   expect(await screen.findByText(TEXT)).toBeOnTheScreen();
 });

@@ -5,6 +5,11 @@ import { test } from "./fixtures";
 import { Phone } from "./phone";
 import { SAMPLE_DELIVERY } from "./scenario";
 
+test("launch", async ({ phone }) => {
+  await phone.overrideState({ loadState: "loading" });
+  await phone.captureState("launch");
+});
+
 test("guide", async ({ phone }) => {
   await phone.captureState("guide-1");
   for (const cardNumber of [2, 3, 4]) {

@@ -36,8 +36,23 @@ test("chat", async ({ phone, scenario, operator }) => {
   await phone.setOnline(true);
   await scenario.sendOperatorMessage(delivery, { text: LONG_NOTE });
   await setTestStatus(operator, delivery.id, "UNLOADED");
+  await phone.waitForText("draft.title");
+  await phone.captureState("summary-draft");
+  await phone.tapControl("discard.confirm");
   await phone.tapControl("summary.openChat");
   await phone.captureState("chat-read-only");
+});
+
+test("chat whose older messages do not load", async ({ phone, scenario }) => {
+  const delivery = await scenario.startDelivery(SAMPLE_DELIVERY);
+  await scenario.sendOperatorMessage(delivery, { phraseKey: "thanks" });
+  await phone.sendNow();
+  await phone.setOnline(false);
+  await phone.overrideState({ hasOlderMessages: true });
+  await phone.openTab("chat");
+  await phone.waitForText("chat.olderFailed");
+  await phone.setOnline(true);
+  await phone.captureState("chat-older-failed");
 });
 
 test("chat during an upload", async ({ phone, scenario }) => {

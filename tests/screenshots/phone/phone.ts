@@ -3,6 +3,8 @@ import type { JSHandle, Locator, Page } from "@playwright/test";
 import type { Language } from "@/common/api";
 import type { PreviewHandle } from "@/dev/preview/preview-handle";
 import type { PermissionGrants } from "@/lib/device/permissions";
+import type { AppState } from "@/lib/state/app-state";
+import type { AppStore } from "@/lib/state/app-store";
 
 const OUTPUT_DIRECTORY = "screenshots/phone";
 const LARGE_VIEWPORT = { width: 390, height: 844 };
@@ -56,8 +58,10 @@ export class Phone {
   async captureState(name: string, showState?: () => Promise<unknown>): Promise<void> {
     const { page } = this;
     for (const [index, { language, viewport, colorScheme, hasLargeText }] of VARIANTS.entries()) {
-      await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });
+      // react-native-web misses a scheme change that arrives in the same frame as a resize.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await page.setViewportSize(viewport);
       await page.evaluate((isOn) => document.body.classList.toggle("large-text", isOn), hasLargeText);
       if (language !== VARIANTS[index - 1]?.language) {
         await this.setLanguage(language);
@@ -106,6 +110,14 @@ export class Phone {
 
   setGrants(changes: Partial<PermissionGrants>): Promise<void> {
     return this.preview.evaluate((preview, value) => preview.setGrants(value), changes);
+  }
+
+  /** For a state that is too brief to capture, or too slow to reach through the server. */
+  overrideState(changes: Partial<Pick<AppState, "loadState" | "hasOlderMessages">>): Promise<void> {
+    return this.preview.evaluate(
+      ({ services }, value) => (services.store as AppStore).setState(value),
+      changes,
+    );
   }
 
   sendNow(): Promise<void> {

@@ -88,12 +88,22 @@ test("permissions check", async ({ phone, scenario }) => {
   await scenario.joinDelivery({});
   await phone.tapControl("checklist.start");
   await phone.captureState("permissions-ready");
+  await phone.setGrants({ batteryExemption: false });
+  await phone.captureState("permissions-battery-saving");
 
   await phone.preview.evaluate(({ device }) => device.battery.setState({ charging: false }));
-  await phone.setGrants({ backgroundLocation: false });
+  await phone.setGrants({ backgroundLocation: false, batteryExemption: true });
   await phone.captureState("permissions-foreground-only");
   await phone.tapControl("permissions.fix");
   await phone.captureState("permissions-disclosure");
+  // The preview shows the iOS instruction, so the Android text replaces it.
+  await phone.preview.evaluate(({ services: { i18n } }) => {
+    for (const language of ["en", "de"]) {
+      const instruction = i18n.getResource(language, "app", "disclosure.androidInstruction");
+      i18n.addResource(language, "app", "disclosure.iosInstruction", instruction);
+    }
+  });
+  await phone.captureState("permissions-disclosure-android");
   await phone.tapControl("disclosure.decline");
 
   await phone.setGrants({

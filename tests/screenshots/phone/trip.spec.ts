@@ -23,7 +23,7 @@ test("trip and tasks", async ({ phone, scenario }) => {
   await phone.setOnline(false);
   await phone.tapControl("tasks.markDone");
   await phone.captureState("tasks-marked-done-offline", async () =>
-    (await phone.findControl("tasks.undo")).scrollIntoViewIfNeeded(),
+    (await phone.findControl("tasks.undo")).evaluate((button) => button.scrollIntoView({ block: "end" })),
   );
 });
 
@@ -133,6 +133,29 @@ test("change status", async ({ phone, scenario }) => {
   await phone.captureState("change-status-note-photo-offline");
   await phone.tapControl("changeStatus.confirm");
   await phone.captureState("change-status-unload");
+});
+
+test("unsaved status change", async ({ phone, scenario, operator }) => {
+  const delivery = await scenario.startDelivery(SAMPLE_DELIVERY);
+  await phone.tapControl("changeStatus.title");
+  await phone.tapControl("common:status.PROBLEM", "radio");
+  await phone.fillField("changeStatus.note", "Flat tyre on the trailer.");
+  await phone.tapControl("photo.add");
+  await phone.takePhoto();
+  await phone.page.evaluate(() => {
+    const setItem = localStorage.setItem.bind(localStorage);
+    Storage.prototype.setItem = (key, value) => {
+      if (key === "outbox") throw new Error("localStorage is full");
+      setItem(key, value);
+    };
+  });
+  await phone.tapControl("changeStatus.confirm");
+  await phone.waitForText("general.saveFailed");
+  await phone.captureState("change-status-save-failed");
+
+  await releaseDelivery({ client: operator.client, path: { id: delivery.id } });
+  await phone.waitForText("draft.title");
+  await phone.captureState("assignment-released-draft");
 });
 
 test("refused command", async ({ phone, scenario, operator }) => {

@@ -1,6 +1,8 @@
 import { addEventListener, clearInitialURL, getLinkingURL, openSettings, openURL } from "expo-linking";
 import { AppState, Platform } from "react-native";
 
+import { createPhoneUrl } from "@/common/format/phone-url";
+
 import type { LinkService, MapDestination } from "../links";
 
 function createMapUrl({ name, lat, lon }: MapDestination): string {
@@ -9,11 +11,6 @@ function createMapUrl({ name, lat, lon }: MapDestination): string {
   // A geo URI delimits its label with parentheses.
   const label = encodeURIComponent(name.replace(/[()]/g, ""));
   return `geo:${coordinates}?q=${coordinates}(${label})`;
-}
-
-/** In "+49 (0) 30 123", the trunk prefix in parentheses is not dialled. */
-function createPhoneUrl(phone: string): string {
-  return `tel:${phone.replace(/^(\+\d+)\s*\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
 }
 
 export const linkService: LinkService = {

@@ -54,7 +54,7 @@ function createCityLayer(palette: Palette): LayerSpecification {
     "source-layer": "cities",
     filter: [">=", ["get", "population"], ["step", ["zoom"], 5_000_000, 3, 1_000_000, 4, 450_000, 6, 0]],
     layout: {
-      "icon-image": "dot",
+      "icon-image": "kilopost-dot",
       "icon-size": 0.25,
       "symbol-sort-key": ["-", ["get", "population"]],
       "text-field": ["get", "name"],

@@ -10,9 +10,9 @@ import { FONT_FAMILIES } from "@/desk/src/ui/font-families";
 import { createFeature, createFeatureCollection, toCoordinate } from "./geometry";
 import { type Palette, useMapPalette } from "./map-palette";
 
-export const FLEET_SOURCE_ID = "fleet";
-export const TRUCK_LAYER_ID = "trucks";
-export const CLUSTER_LAYER_ID = "truck-clusters";
+export const FLEET_SOURCE_ID = "kilopost-fleet";
+export const TRUCK_LAYER_ID = "kilopost-trucks";
+export const CLUSTER_LAYER_ID = "kilopost-truck-clusters";
 
 const IS_CLUSTER: ExpressionSpecification = ["has", "point_count"];
 
@@ -51,7 +51,7 @@ export function FleetLayers({ positions, selectedDeliveryId }: FleetLayersProps)
         }}
       />
       <Layer
-        id="truck-cluster-counts"
+        id="kilopost-truck-cluster-counts"
         type="symbol"
         filter={IS_CLUSTER}
         layout={{
@@ -74,7 +74,7 @@ export function FleetLayers({ positions, selectedDeliveryId }: FleetLayersProps)
         }}
       />
       <Layer
-        id="truck-icons"
+        id="kilopost-truck-icons"
         type="symbol"
         filter={["!", IS_CLUSTER]}
         layout={{
@@ -92,20 +92,20 @@ export function FleetLayers({ positions, selectedDeliveryId }: FleetLayersProps)
 function createTruckFeature(position: FleetPosition, palette: Palette): Feature {
   const { deliveryId, status, heading } = position;
   const hasProblem = position.hasOpenProblem || status === "PROBLEM";
-  const icon = hasProblem ? "exclamation" : selectMovementIcon(position);
+  const icon = hasProblem ? "kilopost-exclamation" : selectMovementIcon(position);
   return createFeature(
     { type: "Point", coordinates: toCoordinate(position) },
     {
       deliveryId,
       hasProblem,
       icon,
-      rotation: icon === "heading" ? heading : 0,
+      rotation: icon === "kilopost-heading" ? heading : 0,
       color: palette[hasProblem ? "danger" : STATUS_APPEARANCE[status].tone],
     },
   );
 }
 
 function selectMovementIcon({ status, heading }: FleetPosition): string {
-  if (status === "STOPPED") return "pause";
-  return heading === null ? "dot" : "heading";
+  if (status === "STOPPED") return "kilopost-pause";
+  return heading === null ? "kilopost-dot" : "kilopost-heading";
 }

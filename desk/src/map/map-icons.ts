@@ -3,11 +3,13 @@ import type { Map as MapLibreMap } from "maplibre-gl";
 /** An arrow that points north, in a 24 × 24 view box. */
 export const HEADING_ARROW_PATH = "M12 3l7 16-7-3.6L5 19z";
 
+/** Icons, sources and layers share their IDs' namespace with a configured style, hence the prefix. */
 const ICON_PATHS = new Map([
-  ["heading", HEADING_ARROW_PATH],
-  ["dot", "M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20z"],
-  ["pause", "M6.5 5h4v14h-4zM13.5 5h4v14h-4z"],
-  ["exclamation", "M10 3h4v11h-4zM10 17h4v4h-4z"],
+  ["kilopost-heading", HEADING_ARROW_PATH],
+  ["kilopost-dot", "M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20z"],
+  ["kilopost-flag", "M5 3h15l-3.5 5.5L20 14H7v8H5z"],
+  ["kilopost-pause", "M6.5 5h4v14h-4zM13.5 5h4v14h-4z"],
+  ["kilopost-exclamation", "M10 3h4v11h-4zM10 17h4v4h-4z"],
 ]);
 const ICON_SIZE_PX = 24;
 const PIXEL_RATIO = 2;

@@ -14,9 +14,9 @@ import { type Palette, useMapPalette } from "./map-palette";
 export type MapPoint = Pick<Point, "name" | "type" | "lat" | "lon" | "radiusM"> &
   Partial<Pick<Point, "state">>;
 
-export const POINT_LAYER_ID = "points";
+export const POINT_LAYER_ID = "kilopost-points";
 
-/** Each point with its radius. Stops are numbered in route order; cities and borders are small rings. */
+/** Each point with its radius. Stops are numbered, or flagged if there is one; cities and borders are small rings. */
 export function PointLayers({ points }: { points?: readonly MapPoint[] }): ReactElement {
   const palette = useMapPalette();
   const features = useMemo(
@@ -24,9 +24,9 @@ export function PointLayers({ points }: { points?: readonly MapPoint[] }): React
     [points, palette],
   );
   return (
-    <Source id="points" type="geojson" data={features}>
+    <Source id="kilopost-points" type="geojson" data={features}>
       <Layer
-        id="point-radii"
+        id="kilopost-point-radii"
         type="fill"
         filter={["==", ["geometry-type"], "Polygon"]}
         paint={{ "fill-color": ["get", "color"], "fill-opacity": 0.12 }}
@@ -44,7 +44,7 @@ export function PointLayers({ points }: { points?: readonly MapPoint[] }): React
         }}
       />
       <Layer
-        id="point-numbers"
+        id="kilopost-point-numbers"
         type="symbol"
         filter={["has", "number"]}
         layout={{
@@ -54,6 +54,13 @@ export function PointLayers({ points }: { points?: readonly MapPoint[] }): React
           "text-allow-overlap": true,
         }}
         paint={{ "text-color": palette.text, "text-halo-color": palette.text, "text-halo-width": 0.25 }}
+      />
+      <Layer
+        id="kilopost-point-flags"
+        type="symbol"
+        filter={["==", ["get", "number"], ""]}
+        layout={{ "icon-image": "kilopost-flag", "icon-size": 0.55, "icon-allow-overlap": true }}
+        paint={{ "icon-color": ["get", "color"] }}
       />
     </Source>
   );

@@ -38,25 +38,25 @@ export function RouteLayers({ routeLine, trackSegments }: RouteLayersProps): Rea
   );
   return (
     <>
-      <Source id="route" type="geojson" data={route}>
+      <Source id="kilopost-route" type="geojson" data={route}>
         <Layer
-          id="route"
+          id="kilopost-route"
           type="line"
           beforeId={labelLayerId}
           layout={ROUND_LINE}
           paint={{ "line-color": palette.brand, "line-width": 4 }}
         />
       </Source>
-      <Source id="track" type="geojson" data={track}>
+      <Source id="kilopost-track" type="geojson" data={track}>
         <Layer
-          id="track-casing"
+          id="kilopost-track-casing"
           type="line"
           beforeId={labelLayerId}
           layout={ROUND_LINE}
           paint={{ "line-color": palette.mapLand, "line-width": 6 }}
         />
         <Layer
-          id="track"
+          id="kilopost-track"
           type="line"
           beforeId={labelLayerId}
           filter={["!", ["get", "isGap"]]}
@@ -64,7 +64,7 @@ export function RouteLayers({ routeLine, trackSegments }: RouteLayersProps): Rea
           paint={{ "line-color": palette.textSecondary, "line-width": 4 }}
         />
         <Layer
-          id="track-gaps"
+          id="kilopost-track-gaps"
           type="line"
           beforeId={labelLayerId}
           filter={["get", "isGap"]}

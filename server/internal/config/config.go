@@ -28,6 +28,7 @@ type Config struct {
 	MailFrom         string     `env:"MAIL_FROM"`
 	WeatherURL       string     `env:"WEATHER_URL"`
 	MapStyleURL      string     `env:"MAP_STYLE_URL"`
+	MapOrigins       []string   `env:"MAP_ORIGINS"`
 	TrustedProxies   []string   `env:"TRUSTED_PROXIES"`
 	AllowedOrigins   []string   `env:"ALLOWED_ORIGINS"`
 	LogLevel         slog.Level `env:"LOG_LEVEL"             envDefault:"info"`
@@ -53,6 +54,7 @@ func Load(environment map[string]string) (Config, error) {
 func (c *Config) normalize() {
 	c.TrustedProxies = normalizeList(c.TrustedProxies)
 	c.AllowedOrigins = normalizeList(c.AllowedOrigins)
+	c.MapOrigins = normalizeList(c.MapOrigins)
 	c.PublicURL = strings.TrimRight(c.PublicURL, "/")
 	c.WeatherURL = strings.TrimRight(c.WeatherURL, "/")
 

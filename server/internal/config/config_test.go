@@ -36,6 +36,7 @@ func TestErrorNamesAnInvalidSetting(t *testing.T) {
 		"JWT_SECRET":         strings.Repeat("x", 31),
 		"LOG_LEVEL":          "verbose",
 		"MAIL_FROM":          "Kilopost",
+		"MAP_ORIGINS":        "https://tiles.example/streets",
 		"MAP_STYLE_URL":      "style.json",
 		"PASSWORD_HASH_COST": "99",
 		"PUBLIC_URL":         "https://example.com/kilopost",
@@ -68,6 +69,13 @@ func TestSpacesAndTrailingSlashesAreIgnored(t *testing.T) {
 	assert.Equal(t, "https://kilopost.example", settings.PublicURL)
 	assert.Equal(t, []string{"https://a.example", "http://localhost:5173"}, settings.AllowedOrigins)
 	assert.Equal(t, []string{"10.0.0.0/8", "::1"}, settings.TrustedProxies)
+}
+
+func TestMapOriginCanHaveAWildcardSubdomain(t *testing.T) {
+	settings, err := loadWithOverrides(map[string]string{"MAP_ORIGINS": "https://*.tiles.example/"})
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"https://*.tiles.example"}, settings.MapOrigins)
 }
 
 func TestPublicURLAndSenderDefaultToTheListeningAddress(t *testing.T) {

@@ -51,6 +51,9 @@ func (c *Config) validate() error {
 	for _, origin := range c.AllowedOrigins {
 		errs = append(errs, validateOrigin("ALLOWED_ORIGINS", origin))
 	}
+	for _, origin := range c.MapOrigins {
+		errs = append(errs, validateOrigin("MAP_ORIGINS", origin))
+	}
 	for _, proxy := range c.TrustedProxies {
 		if _, _, err := net.ParseCIDR(proxy); err != nil && net.ParseIP(proxy) == nil {
 			errs = append(errs, fmt.Errorf("TRUSTED_PROXIES entry %q is not an IP address or CIDR range", proxy))

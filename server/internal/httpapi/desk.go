@@ -15,6 +15,10 @@ import (
 
 const deskPath = "/desk/"
 
+// deskFilePolicy applies to the map's worker, which fetches tiles. It depends on no setting, because a browser caches
+// it with the worker's script for a year.
+const deskFilePolicy = "default-src 'self'; connect-src http: https:"
+
 // mountDesk serves the built desk from DESK_DIRECTORY, when that is set.
 func mountDesk(app *fiber.App, settings config.Config) error {
 	if settings.DeskDirectory == "" {
@@ -24,17 +28,18 @@ func mountDesk(app *fiber.App, settings config.Config) error {
 	if err != nil {
 		return fmt.Errorf("DESK_DIRECTORY does not hold a built desk: %w", err)
 	}
-	policy := buildContentSecurityPolicy(config.GetOrigin(settings.MapStyleURL))
+	pagePolicy := buildPagePolicy(settings)
 
 	sendPageOrContinue := func(c fiber.Ctx) error {
-		c.Set(fiber.HeaderContentSecurityPolicy, policy)
 		// A customer's page has its token in the path.
 		c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
 		c.Set(fiber.HeaderXRobotsTag, "noindex")
 		if extension := path.Ext(c.Path()); extension != "" && extension != ".html" {
+			c.Set(fiber.HeaderContentSecurityPolicy, deskFilePolicy)
 			return c.Next()
 		}
 		// Any other path is a view, which the desk's own router resolves.
+		c.Set(fiber.HeaderContentSecurityPolicy, pagePolicy)
 		c.Set(fiber.HeaderCacheControl, "no-cache")
 		return c.Type("html").Send(indexPage)
 	}
@@ -55,13 +60,14 @@ func setFileCacheControl(c fiber.Ctx) error {
 	return nil
 }
 
-// buildContentSecurityPolicy allows the desk's own origin, and map data from mapOrigin, which can be empty.
+// buildPagePolicy allows the desk's own origin, and map data from MAP_STYLE_URL's origin and MAP_ORIGINS.
 // Photos are blob: URLs and MapLibre's controls use data: images.
-func buildContentSecurityPolicy(mapOrigin string) string {
+func buildPagePolicy(settings config.Config) string {
+	mapOrigins := config.GetOrigin(settings.MapStyleURL) + " " + strings.Join(settings.MapOrigins, " ")
 	return strings.Join([]string{
 		"default-src 'self'",
-		strings.TrimSpace("connect-src 'self' " + mapOrigin),
-		strings.TrimSpace("img-src 'self' blob: data: " + mapOrigin),
+		strings.TrimSpace("connect-src 'self' " + mapOrigins),
+		strings.TrimSpace("img-src 'self' blob: data: " + mapOrigins),
 		"worker-src 'self'",
 		"object-src 'none'",
 		"base-uri 'none'",

@@ -30,6 +30,7 @@ func newDeskFileClient(t *testing.T) *apitest.Client {
 	return apitest.NewServer(t, func(settings *config.Config) {
 		settings.DeskDirectory = filepath.Join(directory, "desk")
 		settings.MapStyleURL = "https://maps.example/styles/streets.json?key=1"
+		settings.MapOrigins = []string{"https://tiles.example"}
 	}).NewAnonymousClient()
 }
 
@@ -56,10 +57,18 @@ func TestDeskPageRestrictsOriginsAndReferrers(t *testing.T) {
 
 	header := newDeskFileClient(t).Get(t, "/desk/track/TOKEN").Header
 
-	assert.Equal(t, "default-src 'self'; connect-src 'self' https://maps.example; "+
-		"img-src 'self' blob: data: https://maps.example; worker-src 'self'; object-src 'none'; base-uri 'none'; "+
-		"form-action 'self'; frame-ancestors 'none'", header.Get("Content-Security-Policy"))
+	assert.Equal(t, "default-src 'self'; connect-src 'self' https://maps.example https://tiles.example; "+
+		"img-src 'self' blob: data: https://maps.example https://tiles.example; worker-src 'self'; object-src 'none'; "+
+		"base-uri 'none'; form-action 'self'; frame-ancestors 'none'", header.Get("Content-Security-Policy"))
 	assert.Equal(t, "no-referrer", header.Get("Referrer-Policy"))
+}
+
+func TestPolicyOfACachedDeskFileNamesNoMapOrigin(t *testing.T) {
+	t.Parallel()
+
+	header := newDeskFileClient(t).Get(t, "/desk/assets/app-1a2b.js").Header
+
+	assert.Equal(t, "default-src 'self'; connect-src http: https:", header.Get("Content-Security-Policy"))
 }
 
 func TestOnlyHashedDeskFilesAreImmutable(t *testing.T) {

@@ -16,8 +16,11 @@ import { CLIENT_OPTIONS, publicClient } from "./public-client";
 import { queryClient } from "./query-client";
 
 interface SessionState {
-  /** `expired` keeps the current view mounted, so that signing in again saves its unsaved input. */
-  status: "unknown" | "signedOut" | "signedIn" | "expired";
+  /**
+   * `expired` keeps the current view mounted, so that signing in again saves its unsaved input.
+   * `replaced` means that the cookie now belongs to another operator than `user`.
+   */
+  status: "unknown" | "signedOut" | "signedIn" | "expired" | "replaced";
   /** Stays set after a sign-out, so that the screens can render until they unmount. */
   user?: User;
   /** Held only in memory; the refresh token is in an HttpOnly cookie. */
@@ -66,10 +69,16 @@ async function requestAccessToken(): Promise<string> {
   }
 }
 
+/** Refuses another operator's session, so that no pending request or unsent message is sent under their name. */
 function storeSession(session: DeskSession): void {
+  const { user } = useSession.getState();
+  if (user && user.id !== session.user.id) {
+    clearSession("replaced");
+    throw new Error(`store session of user ${session.user.id}: the page holds data of user ${user.id}`);
+  }
   useSession.setState({ status: "signedIn", ...session });
 }
 
-export function clearSession(status: "signedOut" | "expired"): void {
+export function clearSession(status: "signedOut" | "expired" | "replaced"): void {
   useSession.setState({ status, accessToken: undefined });
 }

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { Navigate, Route, Routes, useLocation } from "react-router";
 
 import { AccountPage } from "@/desk/src/account/account-page";
@@ -23,6 +23,7 @@ import { NotFoundPage } from "./not-found-page";
 export function DeskRoutes(): ReactElement {
   const status = useSession((session) => session.status);
   if (status === "unknown") return <SessionRestore />;
+  if (status === "replaced") return <DeskRestart />;
   return (
     <>
       <Routes>
@@ -61,6 +62,12 @@ function SessionRestore(): ReactElement {
       <ErrorState query={sessionQuery} />
     </main>
   );
+}
+
+/** Loads the desk anew, which discards everything that the previous operator left in memory. */
+function DeskRestart(): ReactElement {
+  useEffect(() => location.replace(import.meta.env.BASE_URL), []);
+  return <StartupPage />;
 }
 
 function SignInRedirect(): ReactElement {

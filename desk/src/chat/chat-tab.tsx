@@ -1,5 +1,5 @@
 import { isSameDay } from "date-fns/isSameDay";
-import { Fragment, type ReactElement, useEffect, useRef } from "react";
+import { Fragment, type ReactElement, useEffect, useRef, useState } from "react";
 import { MdChat } from "react-icons/md";
 
 import type { ChatMessage, Delivery } from "@/common/api";
@@ -16,9 +16,13 @@ import { OutgoingBubble, SentBubble } from "./message-bubble";
 import { useOutgoingMessages } from "./outbox";
 import { useReadMark } from "./use-read-mark";
 
+/** Less than the height of a message. */
+const SCROLL_TOLERANCE_PX = 24;
+
 export function ChatTab({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useLocalization();
   const scrollRef = useRef<HTMLDivElement>(null);
+  const [isNewestInView, setIsNewestInView] = useState(true);
   const messagesQuery = useMessages(delivery.id);
   const messages = messagesQuery.data ?? [];
   // The socket can deliver a message before the response to its request does.
@@ -26,7 +30,7 @@ export function ChatTab({ delivery }: { delivery: Delivery }): ReactElement {
     ({ clientId }) => !messages.some((message) => message.clientId === clientId),
   );
   const lastOutgoingId = outgoingMessages.at(-1)?.clientId;
-  useReadMark(delivery, messages);
+  useReadMark(delivery, messages, isNewestInView);
 
   useEffect(() => {
     if (lastOutgoingId) scrollRef.current?.scrollTo({ top: 0 });
@@ -41,6 +45,7 @@ export function ChatTab({ delivery }: { delivery: Delivery }): ReactElement {
       aria-label={t("detail.tab.chat")}
       tabIndex={0}
       className="flex min-h-0 flex-1 flex-col-reverse overflow-y-auto -outline-offset-2"
+      onScroll={(event) => setIsNewestInView(event.currentTarget.scrollTop > -SCROLL_TOLERANCE_PX)}
     >
       <div className="flex grow flex-col justify-end gap-1.5 px-4 py-3">
         <LoadMoreButton queries={[messagesQuery]} label={t("chat.loadEarlier")} />

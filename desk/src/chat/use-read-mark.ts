@@ -1,9 +1,10 @@
-import { focusManager, useMutation } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { type ChatMessage, type DeliveryHeader, markMessagesRead } from "@/common/api";
 import { ConnectionError } from "@/common/api/api-error";
 import { client } from "@/desk/src/api/session";
+import { useIsUserActive } from "@/desk/src/live/use-is-user-active";
 
 /** `messages` and the result are newest first. */
 export function selectUnreadMessages(delivery: DeliveryHeader, messages: ChatMessage[]): ChatMessage[] {
@@ -12,9 +13,13 @@ export function selectUnreadMessages(delivery: DeliveryHeader, messages: ChatMes
   );
 }
 
-/** Marks the driver's messages as read while the browser tab is visible. */
-export function useReadMark(delivery: DeliveryHeader, messages: ChatMessage[]): void {
-  const isTabVisible = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+/** All operators share one read mark, so an unattended browser tab must not move it. */
+export function useReadMark(
+  delivery: DeliveryHeader,
+  messages: ChatMessage[],
+  isNewestInView: boolean,
+): void {
+  const isReading = useIsUserActive() && isNewestInView;
   const unreadSequence = selectUnreadMessages(delivery, messages)[0]?.sequence;
   const { mutate: sendReadMark } = useMutation({
     mutationFn: (sequence: number) =>
@@ -22,6 +27,6 @@ export function useReadMark(delivery: DeliveryHeader, messages: ChatMessage[]): 
     retry: (_failureCount, error) => error instanceof ConnectionError,
   });
   useEffect(() => {
-    if (isTabVisible && unreadSequence) sendReadMark(unreadSequence);
-  }, [isTabVisible, unreadSequence, sendReadMark]);
+    if (isReading && unreadSequence) sendReadMark(unreadSequence);
+  }, [isReading, unreadSequence, sendReadMark]);
 }

@@ -5,6 +5,8 @@ import { formatMessageText } from "@/desk/src/chat/format-message";
 import type { Localization } from "@/desk/src/preferences/localization";
 import { usePreferences } from "@/desk/src/preferences/preferences-store";
 
+import { useIsUserActive } from "./use-is-user-active";
+
 /** Safari on an iPad has no Notification API outside an installed web app. */
 export function getNotificationPermission(): NotificationPermission {
   return "Notification" in window ? Notification.permission : "denied";
@@ -19,7 +21,7 @@ export async function showEventNotification(
   if (getNotificationPermission() !== "granted" || !usePreferences.getState().notificationsEnabled) return;
   const body = describeEvent(localization, event);
   const path = `/deliveries/${event.deliveryId}${event.message ? "/chat" : ""}`;
-  if (!body || (document.hasFocus() && location.pathname.endsWith(path))) return;
+  if (!body || (useIsUserActive.getState() && location.pathname.endsWith(path))) return;
 
   const title = await loadDelivery(event.deliveryId).then(
     (delivery) => delivery.title,

@@ -12,7 +12,7 @@ import {
   listMessages,
   type Track,
 } from "@/common/api";
-import { hasEnded, isEnRoute } from "@/common/delivery/status";
+import { isBeforeStart } from "@/common/delivery/status";
 
 import { POSITION_POLL_INTERVAL_MS } from "./fleet-queries";
 import { mergeTrack } from "./merge-track";
@@ -47,7 +47,7 @@ export function useProgress(delivery: Delivery | undefined): UseQueryResult<Deli
     queryFn: delivery
       ? async () => (await getProgress({ client, path: { id: delivery.id } })).data
       : skipToken,
-    refetchInterval: delivery && !hasEnded(delivery) && POSITION_POLL_INTERVAL_MS,
+    refetchInterval: getPollInterval(delivery),
     staleTime: POSITION_POLL_INTERVAL_MS,
   });
 }
@@ -57,7 +57,7 @@ export function useTrack(id: string | undefined): UseQueryResult<Track> {
   return useQuery({
     queryKey: getDeliveryKey(id, "track"),
     queryFn: id ? () => extendTrack(id) : skipToken,
-    refetchInterval: delivery && isEnRoute(delivery.status) && POSITION_POLL_INTERVAL_MS,
+    refetchInterval: getPollInterval(delivery),
     staleTime: POSITION_POLL_INTERVAL_MS,
     structuralSharing: false,
   });
@@ -77,7 +77,12 @@ export function useAlerts(id: string): PagedQuery<AlertEvent> {
   });
 }
 
-async function fetchDelivery(id: string): Promise<Delivery> {
+/** Polling continues after UNLOADED, because queued fixes can still arrive, and they cause no event. */
+function getPollInterval(delivery: Delivery | undefined): number | false {
+  return delivery !== undefined && !isBeforeStart(delivery.status) && POSITION_POLL_INTERVAL_MS;
+}
+
+export async function fetchDelivery(id: string): Promise<Delivery> {
   return (await getDelivery({ client, path: { id } })).data;
 }
 

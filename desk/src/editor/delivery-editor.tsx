@@ -16,6 +16,7 @@ import { useSubmitForm } from "@/desk/src/ui/use-submit-form";
 import { ChecklistSection } from "./checklist-section";
 import { createDeliverySchema, type DeliveryValues } from "./delivery-values";
 import { EditorMap } from "./editor-map";
+import { EditorSection } from "./editor-section";
 import { RouteSection } from "./route-section";
 import { StopsSection } from "./stops-section";
 import { useRoutePlan } from "./use-route-plan";
@@ -91,7 +92,11 @@ export function DeliveryEditor({
             </div>
             <RouteSection routePlan={routePlan} onRemove={() => setChangedRouteLine([])} />
             <StopsSection stopList={stopList} />
-            {(!editedDelivery || isBeforeStart(editedDelivery.status)) && <ChecklistSection />}
+            {!editedDelivery || isBeforeStart(editedDelivery.status) ? (
+              <ChecklistSection />
+            ) : (
+              <EditorSection title={t("detail.tab.checklist")} description={t("editor.checklistLocked")} />
+            )}
           </div>
           <div className="space-y-3 border-t px-5 py-3">
             <ErrorNotice error={submission.error} />

@@ -3,6 +3,7 @@ import { buildChecklistItem, buildDelivery, buildPoint, NOW } from "@/tests/fixt
 import {
   createDuplicateValues,
   createEditValues,
+  type DeliveryValues,
   toDeliveryInput,
   toDeliveryUpdate,
 } from "./delivery-values";
@@ -16,26 +17,32 @@ const DELIVERY = buildDelivery({
 });
 
 describe("toDeliveryUpdate", () => {
-  const initialValues = createEditValues(DELIVERY);
+  const initial = createEditValues(DELIVERY);
+
+  function createUpdate(changes: Partial<DeliveryValues>, current = initial) {
+    return toDeliveryUpdate({ initial, edited: { ...initial, ...changes }, current });
+  }
 
   it("contains only the changed fields", () => {
-    expect(toDeliveryUpdate(initialValues, { ...initialValues, title: "Return load" })).toEqual({
+    expect(createUpdate({ title: "Return load" })).toEqual({
       title: "Return load",
     });
   });
 
-  it("ignores a blank checklist row", () => {
-    const checklist = [...initialValues.checklist, { label: " ", requiresPhoto: false }];
+  it("omits a field that only a colleague changed", () => {
+    expect(createUpdate({}, { ...initial, title: "Return load", stops: [] })).toEqual({});
+  });
 
-    expect(toDeliveryUpdate(initialValues, { ...initialValues, checklist })).toEqual({});
+  it("ignores a blank checklist row", () => {
+    const checklist = [...initial.checklist, { label: " ", requiresPhoto: false }];
+
+    expect(createUpdate({ checklist })).toEqual({});
   });
 
   it("keeps the ID and due time of a renamed stop", () => {
-    const stops = initialValues.stops.map((stop) => ({ ...stop, name: "Gate 4" }));
+    const stops = initial.stops.map((stop) => ({ ...stop, name: "Gate 4" }));
 
-    expect(toDeliveryUpdate(initialValues, { ...initialValues, stops }).points).toMatchObject([
-      { id: "depot", name: "Gate 4", dueAt: NOW },
-    ]);
+    expect(createUpdate({ stops }).points).toMatchObject([{ id: "depot", name: "Gate 4", dueAt: NOW }]);
   });
 });
 

@@ -9,6 +9,7 @@ import {
   POINTS_MAX_COUNT,
 } from "@/common/api/input-limits";
 import { isValidDeliveryCode, normalizeDeliveryCode } from "@/common/delivery/delivery-code";
+import { mergeFields, mergeLists, type Versions } from "@/desk/src/api/merge-edits";
 import type { Localization } from "@/desk/src/preferences/localization";
 import {
   createStopSchema,
@@ -90,12 +91,25 @@ export function toDeliveryInput(values: DeliveryValues, routeLine: RouteLine): D
   };
 }
 
-/** Omits the unchanged fields, so that saving keeps what a colleague changed meanwhile. */
-export function toDeliveryUpdate(initialValues: DeliveryValues, values: DeliveryValues): DeliveryUpdate {
-  const initialFields = new Map(Object.entries(toRequestFields(initialValues)));
-  const fields = Object.entries(toRequestFields(values));
+/** The fields in which the form's changes, applied to `current`, differ from it. */
+export function toDeliveryUpdate(versions: Versions<DeliveryValues>): DeliveryUpdate {
+  const initial = toRequestFields(versions.initial);
+  const edited = toRequestFields(versions.edited);
+  const current = toRequestFields(versions.current);
+  const merged = {
+    ...mergeFields({ initial, edited, current }),
+    points: mergeLists({ initial: initial.points, edited: edited.points, current: current.points }),
+    checklist: mergeLists({
+      initial: initial.checklist,
+      edited: edited.checklist,
+      current: current.checklist,
+    }),
+  };
+  const currentFields = new Map(Object.entries(current));
   return Object.fromEntries(
-    fields.filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields.get(name))),
+    Object.entries(merged).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(currentFields.get(name)),
+    ),
   );
 }
 

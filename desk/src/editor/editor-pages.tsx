@@ -2,7 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useNavigate, useParams } from "react-router";
 
 import { createDelivery, type Delivery, updateDelivery } from "@/common/api";
-import { useDelivery } from "@/desk/src/api/delivery-queries";
+import { isBeforeStart } from "@/common/delivery/status";
+import { fetchDelivery, useDelivery } from "@/desk/src/api/delivery-queries";
 import { client } from "@/desk/src/api/session";
 import { refetchDelivery } from "@/desk/src/api/use-action";
 import { useDeliveryPath } from "@/desk/src/deliveries/use-delivery-path";
@@ -68,10 +69,13 @@ function UpdateEditor({ delivery }: { delivery: Delivery }): ReactElement {
       initialRouteLine={delivery.routeLine}
       cancelPath={detailPath}
       onSave={async (values, routeLine) => {
+        const current = createEditValues(await fetchDelivery(delivery.id));
+        const update = toDeliveryUpdate({ initial: initialValues, edited: values, current });
+        const checklist = isBeforeStart(delivery.status) ? update.checklist : undefined;
         await updateDelivery({
           client,
           path: { id: delivery.id },
-          body: { ...toDeliveryUpdate(initialValues, values), routeLine },
+          body: { ...update, checklist, routeLine },
         });
         await refetchDelivery(delivery.id);
         await navigate(detailPath, AFTER_SAVE_NAVIGATION);

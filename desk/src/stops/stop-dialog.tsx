@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 
 import { addPoint, type Delivery, type Point, type SavedLocation, updatePoint } from "@/common/api";
+import { fetchDelivery } from "@/desk/src/api/delivery-queries";
+import { mergeFields } from "@/desk/src/api/merge-edits";
 import { client } from "@/desk/src/api/session";
 import { refetchDelivery } from "@/desk/src/api/use-action";
 import { DeliveryLayers, listCoordinates } from "@/desk/src/map/delivery-layers";
@@ -38,9 +40,8 @@ export function StopDialog({ delivery, point, onClose }: StopDialogProps): React
     schema: createStopSchema(localization),
     defaultValues: point ? createStopValues(point) : EMPTY_STOP,
     async onSubmit(values) {
-      const body = toPointInput(values);
-      if (point) await updatePoint({ client, path: { id: point.id }, body });
-      else await addPoint({ client, path: { id: delivery.id }, body });
+      if (point) await savePointChanges(point, values);
+      else await addPoint({ client, path: { id: delivery.id }, body: toPointInput(values) });
       await refetchDelivery(delivery.id);
       onClose();
     },
@@ -100,4 +101,12 @@ export function StopDialog({ delivery, point, onClose }: StopDialogProps): React
       </div>
     </FormDialog>
   );
+}
+
+async function savePointChanges(initialPoint: Point, edited: StopValues): Promise<void> {
+  const { id, deliveryId } = initialPoint;
+  const { points } = await fetchDelivery(deliveryId);
+  const current = createStopValues(points.find((point) => point.id === id) ?? initialPoint);
+  const merged = mergeFields({ initial: createStopValues(initialPoint), edited, current });
+  await updatePoint({ client, path: { id }, body: toPointInput(merged) });
 }

@@ -19,6 +19,24 @@ test("the figures follow the truck", async ({ page, desk, startTrip }) => {
   await expect(page.getByRole("definition")).toHaveText(["–", "84 km/h", "11 km", "78%"]);
 });
 
+test("positions that arrive after unloading add to the distance", async ({
+  page,
+  desk,
+  operator,
+  startTrip,
+}) => {
+  const { driver, delivery } = await startTrip();
+  await setTestStatus(operator, delivery.id, "UNLOADED");
+  await desk.openPath(`/deliveries/${delivery.id}`);
+  await sendTestFixes(driver, delivery.id, [{ lat: 52, lon: 13, at: getPastTime(30) }]);
+
+  await sendTestFixes(driver, delivery.id, [{ lat: 52.1, lon: 13, at: getPastTime(20) }]);
+  await expect(page.getByRole("definition").first()).toHaveText("11 km");
+  await sendTestFixes(driver, delivery.id, [{ lat: 52.2, lon: 13, at: getPastTime(10) }]);
+
+  await expect(page.getByRole("definition").first()).toHaveText("22 km");
+});
+
 test("the timeline shows an alert as the driver gets it", async ({ page, desk, startTrip }) => {
   const { driver, delivery } = await startTrip();
   await desk.openPath(`/deliveries/${delivery.id}`);

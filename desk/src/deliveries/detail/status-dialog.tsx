@@ -20,6 +20,7 @@ import { createDateTimeSchema, DateTimeField, parseDateTimeInput } from "@/desk/
 import { SelectField, TextAreaField } from "@/desk/src/ui/fields";
 import { FormDialog } from "@/desk/src/ui/form-dialog";
 import { IconTile } from "@/desk/src/ui/icon-tile";
+import { Notice } from "@/desk/src/ui/notice";
 import { SHARED_ICONS } from "@/desk/src/ui/shared-icons";
 import { createTextSchema } from "@/desk/src/ui/text-schema";
 import { useSubmitForm } from "@/desk/src/ui/use-submit-form";
@@ -31,7 +32,10 @@ export function StatusDialog({ delivery, onClose }: { delivery: Delivery; onClos
   const allowedStatuses = getAllowedStatuses(delivery.status);
   const { form, errors, submission } = useSubmitForm({
     schema: z.object({
-      to: z.enum(DeliveryStatusSchema.enum),
+      // The driver can change the status while this dialog is open.
+      to: z
+        .enum(DeliveryStatusSchema.enum)
+        .refine((status) => allowedStatuses.includes(status), format.t("error.status_conflict")),
       stopReason: z.enum(["", ...StopReasonSchema.enum]),
       stopUntil: createDateTimeSchema(t).refine(
         (value) => !value || Date.parse(value) > nowMs,
@@ -86,6 +90,7 @@ export function StatusDialog({ delivery, onClose }: { delivery: Delivery; onClos
           <StatusOption key={status} status={status} />
         ))}
       </RadioGroup.Root>
+      {errors.to && <Notice tone="danger">{errors.to.message}</Notice>}
       {selectedStatus === "STOPPED" && (
         <div className="grid grid-cols-2 gap-2">
           <SelectField label={t("status.reason")} {...form.register("stopReason")}>

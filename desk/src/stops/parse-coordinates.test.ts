@@ -37,7 +37,11 @@ describe("parseCoordinates", () => {
     "https://www.openstreetmap.org/?mlat=52.23&mlon=21.01#map=12/50.1/19.9",
     "https://maps.apple.com/?ll=52.23,21.01&q=100%",
     "https://www.bing.com/maps?cp=52.23~21.01",
+    "https://www.google.com/maps/dir/?api=1&destination=52.23,21.01",
+    "https://yandex.com/maps/?ll=21.01%2C52.23&z=15",
+    "https://yandex.com/maps/?ll=19.9,50.1&pt=21.01,52.23",
     "geo:52.23,21.01?z=12",
+    "geo:0,0?q=52.23,21.01(Depot)",
   ])("reads the link %s", (link) => {
     expect(parseCoordinates(link)).toEqual({ lat: 52.23, lon: 21.01 });
   });
@@ -55,6 +59,9 @@ describe("parseCoordinates", () => {
     ["60 minutes", "52°60'N 21°00'E"],
     ["two latitudes", "52.23N 21.01S"],
     ["a sign with a hemisphere", "-52.23S 21.01E"],
+    ["the view of Google directions", "https://www.google.com/maps/dir/Warsaw/Berlin/@52.3,17.2,7z"],
+    ["the view of OpenStreetMap directions", "https://www.openstreetmap.org/directions#map=7/52.3/17.2"],
+    ["a geo link with only an address", "geo:0,0?q=Dock+Road"],
     ["a short link", "https://maps.app.goo.gl/a1B2c3"],
   ])("refuses %s", (_description, text) => {
     expect(parseCoordinates(text)).toBeNull();

@@ -4,15 +4,23 @@ const DEGREES = String.raw`-?\d+(?:\.\d+)?`;
 const LATITUDE = `(?<lat>${DEGREES})`;
 const LONGITUDE = `(?<lon>${DEGREES})`;
 
-/** In order of precedence: a link's marked place comes before the centre of its view. */
-const LINK_PATTERNS = [
+/** The position that a link marks, in order of precedence. Yandex writes the longitude first. */
+const MARKER_PATTERNS = [
+  String.raw`\byandex\..*[?&](?:pt|whatshere\[point\])=${LONGITUDE},${LATITUDE}`,
   `.*!3d${LATITUDE}!4d${LONGITUDE}`,
   `[?&]m?lat=${LATITUDE}&m?(?:lon|lng)=${LONGITUDE}`,
   String.raw`[?&](?:q|query|destination|daddr|coordinate|to)=(?:loc:|ll\.)?${LATITUDE},[+ ]*${LONGITUDE}`,
   `/(?:place|search|l)/${LATITUDE},[+ ]*${LONGITUDE}`,
+].map((pattern) => new RegExp(pattern, "i"));
+
+const VIEW_CENTER_PATTERNS = [
+  String.raw`\byandex\..*[?&]ll=${LONGITUDE},${LATITUDE}`,
   `(?:^geo:|/@|[?&](?:ll|center|cp|map)=)${LATITUDE}[,~]${LONGITUDE}`,
   String.raw`#map=[\d.]+/${LATITUDE}/${LONGITUDE}`,
 ].map((pattern) => new RegExp(pattern, "i"));
+
+/** Directions are centred between their ends, and `geo:0,0` precedes an address. */
+const UNRELATED_CENTER_PATTERN = /\/dir(?:ections)?\b|[?&](?:daddr|rtp|rtext)=|^geo:0,0(?![.\d])/i;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const ANGLE_PATTERN = new RegExp(
@@ -48,7 +56,8 @@ export function parseCoordinates(input: string): LatLon | null {
 function parseLink(link: string): LatLon | undefined {
   if (link.length > MAX_LINK_LENGTH) return undefined;
   const decodedLink = link.replace(/%[2-7][\da-f]/gi, decodeURIComponent);
-  const groups = LINK_PATTERNS.map((pattern) => pattern.exec(decodedLink)?.groups).find(Boolean);
+  const patterns = MARKER_PATTERNS.concat(UNRELATED_CENTER_PATTERN.test(link) ? [] : VIEW_CENTER_PATTERNS);
+  const groups = patterns.map((pattern) => pattern.exec(decodedLink)?.groups).find(Boolean);
   return groups && { lat: Number(groups.lat), lon: Number(groups.lon) };
 }
 

@@ -7,6 +7,7 @@ import { formatDistance } from "@/common/format/measurements";
 import { formatAge, formatClockTime, formatDateTime, formatDayHeading } from "@/common/format/times";
 import { describePunctuality } from "@/common/presentation/describe-point";
 import { useNow } from "@/desk/src/live/use-now";
+import { formatTimeZone } from "@/desk/src/preferences/format-time-zone";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
 import { Badge, StatusBadge } from "@/desk/src/ui/badge";
 import { StepItem } from "@/desk/src/ui/step-item";
@@ -96,6 +97,7 @@ function LargeTime({
         </time>
         {children}
       </p>
+      <p className="text-[13px] text-textSecondary">{formatTimeZone(format)}</p>
     </div>
   );
 }

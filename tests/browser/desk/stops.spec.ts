@@ -61,3 +61,19 @@ test("a due date without a time is refused", async ({ page, desk }) => {
 
   await expect(desk.getField("Due (optional)")).toHaveAccessibleDescription("Enter both date and time.");
 });
+
+test("a due time names the time zone in which it is read", async ({ desk }) => {
+  await desk.getButton("Add stop").click();
+
+  await expect(desk.getField("Due (optional)")).toHaveAccessibleDescription("Central European Time");
+});
+
+test("a due time with a two-digit year is refused", async ({ page, desk }) => {
+  await desk.getButton("Add stop").click();
+  await desk.getField("Due (optional)").fill("0040-07-01T16:30");
+  await page.keyboard.press("Enter");
+
+  await expect(desk.getField("Due (optional)")).toHaveAccessibleDescription(
+    "Enter the year with four digits.",
+  );
+});

@@ -8,6 +8,7 @@ import { formatProblemTitle } from "@/common/presentation/describe-problem";
 import { describeStopReason } from "@/common/presentation/describe-stop-reason";
 import type { Localization } from "@/desk/src/preferences/localization";
 import { describeCause } from "@/desk/src/problems/describe-cause";
+import { sortProblemsByUrgency } from "@/desk/src/problems/sort-problems";
 
 export interface Situation extends Appearance {
   text: string;
@@ -84,7 +85,7 @@ function describeOpenProblems(
   problems: Problem[],
   nowMs: number,
 ): Situation | null {
-  const [problem] = problems.toSorted((first, second) => rankProblem(second) - rankProblem(first));
+  const [problem] = sortProblemsByUrgency(problems);
   if (!problem) return null;
   return {
     ...PROBLEM_APPEARANCE[problem.kind],
@@ -93,9 +94,4 @@ function describeOpenProblems(
       describeCause(localization, problem),
     ),
   };
-}
-
-/** A danger outranks a warning; within a tone, an unacknowledged problem comes first. */
-function rankProblem({ kind, acknowledgedAt }: Problem): number {
-  return (PROBLEM_APPEARANCE[kind].tone === "danger" ? 2 : 0) + (acknowledgedAt ? 0 : 1);
 }

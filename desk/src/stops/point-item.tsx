@@ -18,11 +18,13 @@ const TIME_FIELDS = ["dueAt", "arrivedAt", "departedAt"] as const;
 
 interface PointItemProps {
   point: Point;
+  /** The stop's number on the map. */
+  number?: number;
   arrival?: PointArrival;
   menu: ReactNode;
 }
 
-export function PointItem({ point, arrival, menu }: PointItemProps): ReactElement {
+export function PointItem({ point, number, arrival, menu }: PointItemProps): ReactElement {
   const { t, format } = useLocalization();
   const nowMs = useNow();
   const { icon, tone } = POINT_APPEARANCE[point.type];
@@ -42,6 +44,7 @@ export function PointItem({ point, arrival, menu }: PointItemProps): ReactElemen
       tone={isDone ? "success" : tone}
       title={formatPointName(format, point)}
       detail={joinDetails(
+        number !== undefined && t("stop.numbered", { number }),
         format.t(`pointType.${point.type}`),
         arrival && formatDistance(format, arrival.distanceKm),
         ...times,

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { MdAdd, MdFlag } from "react-icons/md";
 
 import type { Delivery, Point } from "@/common/api";
+import { isOperatorPoint } from "@/common/delivery/points";
 import { hasEnded } from "@/common/delivery/status";
 import { useProgress } from "@/desk/src/api/delivery-queries";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
@@ -17,6 +18,9 @@ export function StopsTab({ delivery }: { delivery: Delivery }): ReactElement {
   const { data: progress } = useProgress(delivery);
   const [dialog, setDialog] = useState<{ point?: Point }>();
   const arrivals = new Map(progress?.arrivalEstimate.arrivals.map((arrival) => [arrival.pointId, arrival]));
+  const stopNumbers = new Map(
+    delivery.points.filter(isOperatorPoint).map(({ id }, index) => [id, index + 1]),
+  );
   const tasks = delivery.points.filter((point) => point.type === "task");
   const isEditable = !hasEnded(delivery);
   const addButton = isEditable && (
@@ -48,6 +52,7 @@ export function StopsTab({ delivery }: { delivery: Delivery }): ReactElement {
               <PointItem
                 key={point.id}
                 point={point}
+                number={stopNumbers.get(point.id)}
                 arrival={arrivals.get(point.id)}
                 menu={
                   isEditable &&

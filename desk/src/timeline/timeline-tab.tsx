@@ -10,6 +10,7 @@ import { useNow } from "@/desk/src/live/use-now";
 import { PhotoThumbnail } from "@/desk/src/photos/photo-thumbnail";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
 import { Acknowledgement, ProblemSummary } from "@/desk/src/problems/problem-summary";
+import { sortProblemsByUrgency } from "@/desk/src/problems/sort-problems";
 import { CopyButton } from "@/desk/src/ui/copy-button";
 import { LoadMoreButton } from "@/desk/src/ui/load-more-button";
 import { QueryContent } from "@/desk/src/ui/query-content";
@@ -26,12 +27,9 @@ export function TimelineTab({ delivery }: { delivery: Delivery }): ReactElement 
   return (
     <>
       {!delivery.driver && !hasEnded(delivery) && <AwaitingDriverCard code={delivery.code} />}
-      {delivery.problems
-        .filter((problem) => !problem.resolvedAt)
-        .reverse()
-        .map((problem) => (
-          <OpenProblemCard key={problem.id} problem={problem} />
-        ))}
+      {sortProblemsByUrgency(delivery.problems.filter((problem) => !problem.resolvedAt)).map((problem) => (
+        <OpenProblemCard key={problem.id} problem={problem} />
+      ))}
       <QueryContent query={alertsQuery}>
         {(alerts) => (
           <ol className="px-4 pt-4">

@@ -73,7 +73,11 @@ export function DeliveryPanel({ deliveryId, section }: DeliveryPanelProps): Reac
         <QueryContent query={deliveryQuery}>
           {(delivery) => (
             <>
-              <DeliverySummary delivery={delivery} onShowCode={() => openSection("code")} />
+              <DeliverySummary
+                delivery={delivery}
+                isChatOpen={activeTab === "chat"}
+                onShowCode={() => openSection("code")}
+              />
               <ComposerArea
                 delivery={delivery}
                 isChatOpen={activeTab === "chat"}

@@ -16,9 +16,12 @@ import { DeliveryFigures } from "./delivery-figures";
 
 export function DeliverySummary({
   delivery,
+  isChatOpen,
   onShowCode,
 }: {
   delivery: Delivery;
+  /** In a low window, the chat gets the height of the figures. */
+  isChatOpen: boolean;
   onShowCode(): void;
 }): ReactElement {
   const localization = useLocalization();
@@ -53,7 +56,11 @@ export function DeliverySummary({
         </p>
       </div>
       <DeliveryActions delivery={delivery} onShowCode={onShowCode} />
-      {!isBeforeStart(status) && <DeliveryFigures delivery={delivery} progress={progress} />}
+      {!isBeforeStart(status) && (
+        <div className={isChatOpen ? "[@media(max-height:820px)]:hidden" : undefined}>
+          <DeliveryFigures delivery={delivery} progress={progress} />
+        </div>
+      )}
     </div>
   );
 }

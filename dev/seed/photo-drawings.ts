@@ -1,6 +1,6 @@
 export type PhotoSubject = "document" | "cargo" | "tyre";
 
-export interface PhotoDrawing {
+interface PhotoDrawing {
   width: number;
   height: number;
   svg: string;

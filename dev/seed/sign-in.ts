@@ -16,12 +16,8 @@ function createPublicClient(serverUrl: string): ApiClient {
   return createApiClient({ baseUrl: serverUrl, timeoutMs: REQUEST_TIMEOUT_MS });
 }
 
-export async function logInUser(serverUrl: string, account: Account): Promise<SignedInUser> {
-  return createSignedInUser(serverUrl, account, await requestSession(serverUrl, account));
-}
-
-export function logInOperator(serverUrl: string): Promise<SignedInUser> {
-  return logInUser(serverUrl, OPERATOR_ACCOUNT);
+export async function logInOperator(serverUrl: string): Promise<SignedInUser> {
+  return createSignedInUser(serverUrl, OPERATOR_ACCOUNT, await requestSession(serverUrl, OPERATOR_ACCOUNT));
 }
 
 export async function registerAccount(serverUrl: string, account: Account): Promise<SignedInUser> {

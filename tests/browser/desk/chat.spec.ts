@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import sharp from "sharp";
 
 import { listMessages, markMessagesRead } from "@/common/api";
+import { renderSamplePhoto } from "@/dev/seed/render-photo";
 import { fetchDelivery, setTestStatus, uploadTestPhoto } from "@/tests/support/api";
 
 import { expect, test as deskTest } from "./fixtures";
@@ -121,6 +122,22 @@ test("a picked 12 MP photo is sent upright at 1,600 px", async ({ page, desk, tr
   const { data } = await trip.driver.client.instance.get(imageUrl!, { responseType: "arraybuffer" });
 
   expect(await sharp(data).metadata()).toMatchObject({ width: 1_200, height: 1_600 });
+});
+
+test("a photo shows its progress while it uploads", async ({ page, desk }) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Network.enable");
+  await devTools.send("Network.emulateNetworkConditions", {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 3_000,
+  });
+  await desk.pickFile("note.jpg", await (await renderSamplePhoto("document")).bytes());
+
+  await desk.getButton("Send").click();
+
+  await expect(page.getByRole("log")).toContainText(/Sending · [1-9]\d?%/);
 });
 
 test("a dropped photo is attached without being enlarged", async ({ page, desk }) => {

@@ -9,6 +9,9 @@ const VARIANTS = [
   { locale: "en-GB", viewport: { width: 1440, height: 900 } },
   { locale: "en-GB", viewport: { width: 768, height: 900 } },
   { locale: "de-DE", viewport: { width: 768, height: 900 } },
+  { locale: "es-ES", viewport: { width: 768, height: 900 } },
+  { locale: "pl-PL", viewport: { width: 1366, height: 660 } },
+  { locale: "uk-UA", viewport: { width: 768, height: 900 } },
 ];
 
 interface ScreenshotFixtures {

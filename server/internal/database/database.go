@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -30,7 +31,7 @@ func Open(databaseURL string, poolSize int, clock clockwork.Clock) (*gorm.DB, er
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
@@ -92,11 +93,15 @@ func parseConfig(databaseURL string) (*pgx.ConnConfig, error) {
 	return config, nil
 }
 
-func scanTimestampsInUTC(_ context.Context, conn *pgx.Conn) error {
-	conn.TypeMap().RegisterType(&pgtype.Type{
+func configureConnection(ctx context.Context, conn *pgx.Conn) error {
+	types := conn.TypeMap()
+	types.TryWrapEncodePlanFuncs = slices.Insert(types.TryWrapEncodePlanFuncs, 0, planUUIDEncoding)
+	types.RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	// The periodic jobs' queries are estimated to be costly enough for JIT, which takes longer than they do.
+	_, err := conn.Exec(ctx, "SET jit = off")
+	return err
 }

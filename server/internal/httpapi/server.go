@@ -8,13 +8,12 @@ import (
 	"strings"
 	"time"
 
-	"github.com/go-json-experiment/json"
-	"github.com/go-json-experiment/json/jsontext"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/compress"
 	"github.com/gofiber/fiber/v3/middleware/cors"
 	recoverer "github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/prometheus/client_golang/prometheus"
+	"github.com/segmentio/encoding/json"
 
 	"kilopost/server/api"
 )
@@ -103,7 +102,11 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 
 // decodeJSON matches member names case-sensitively, as the contract's validator does and encoding/json does not.
 func decodeJSON(body []byte, target any) error {
-	return json.Unmarshal(body, target, jsontext.AllowDuplicateNames(true), jsontext.AllowInvalidUTF8(true))
+	remainder, err := json.Parse(body, target, json.DontMatchCaseInsensitiveStructFields)
+	if err == nil && len(remainder) > 0 {
+		return fmt.Errorf("body has %d bytes after its JSON value", len(remainder))
+	}
+	return err
 }
 
 // isPDFRequest exempts reports from compression, because their content is already compressed.

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -17,41 +16,30 @@ import (
 
 const maxBatchSize = 50
 
-// insertFixesSQL also saves the tracking state, which spares the hot path a round trip.
-const insertFixesSQL = `
-WITH inserted AS (
-	INSERT INTO position_fixes (delivery_id, driver_id, client_id, at, lat, lon, speed_kmh, heading, accuracy_m, segment_cm)
-	SELECT ?, ?, * FROM unnest(
-		?::uuid[], ?::timestamptz[], ?::float8[], ?::float8[], ?::float8[], ?::float8[], ?::float8[], ?::integer[])
-	ON CONFLICT (delivery_id, client_id) DO NOTHING
-	RETURNING at, segment_cm
-), saved AS (` + saveStateSQL + `)
-SELECT count(*), coalesce(sum(segment_cm), 0), min(at), max(at) FROM inserted`
-
-// insertResult describes the fixes of a batch that were not yet stored.
-type insertResult struct {
-	count           int
-	distanceCm      int64
-	firstAt, lastAt *time.Time
-}
-
-func (r insertResult) followsLastPosition(state delivery.TrackingState) bool {
-	return state.LastPositionAt == nil || r.firstAt.After(*state.LastPositionAt)
-}
-
 // StoreBatch stores a driver's fixes and device state. It skips each fix that is invalid, already stored, or dated
 // outside the driver's part of the trip.
 func (s *Service) StoreBatch(
 	ctx context.Context, principal account.Principal, deliveryID uuid.UUID, batch apitypes.FixBatch,
 ) (apitypes.FixBatchResult, error) {
-	var result apitypes.FixBatchResult
 	if batch.Fixes == nil || len(batch.Fixes) > maxBatchSize {
-		return result, apperror.New(apitypes.ErrorCodeInvalidRequest, "fixes must be an array of at most %d items", maxBatchSize).
-			WithField("/fixes")
+		return apitypes.FixBatchResult{}, apperror.New(apitypes.ErrorCodeInvalidRequest,
+			"fixes must be an array of at most %d items", maxBatchSize).WithField("/fixes")
 	}
+	// A repeated fix is rare, and ON CONFLICT would take a fifth of PostgreSQL's time for every full batch.
+	result, err := s.commitBatch(ctx, principal, deliveryID, batch, insertAllFixesSQL)
+	if database.IsUniqueViolation(err, fixKeyConstraint) {
+		return s.commitBatch(ctx, principal, deliveryID, batch, insertNewFixesSQL)
+	}
+	return result, err
+}
+
+func (s *Service) commitBatch(
+	ctx context.Context, principal account.Principal, deliveryID uuid.UUID, batch apitypes.FixBatch, insertSQL string,
+) (apitypes.FixBatchResult, error) {
+	var result apitypes.FixBatchResult
 	err := s.deliveries.ApplyChange(ctx, principal, deliveryID, func(change *delivery.Change) error {
 		previousDistanceCm := change.Delivery.DistanceCm
-		storedCount, err := applyBatch(change, batch)
+		storedCount, err := applyBatch(change, batch, insertSQL)
 		if err != nil {
 			return err
 		}
@@ -69,7 +57,7 @@ func (s *Service) StoreBatch(
 	return result, err
 }
 
-func applyBatch(change *delivery.Change, batch apitypes.FixBatch) (storedCount int, err error) {
+func applyBatch(change *delivery.Change, batch apitypes.FixBatch, insertSQL string) (storedCount int, err error) {
 	if batch.Device != nil && !change.IsLate() {
 		applyDeviceReport(&change.Delivery.TrackingState, *batch.Device, change.Now)
 	}
@@ -80,7 +68,7 @@ func applyBatch(change *delivery.Change, batch apitypes.FixBatch) (storedCount i
 	if len(fixes) == 0 {
 		return 0, saveState(change)
 	}
-	return extendTrack(change, fixes)
+	return extendTrack(change, fixes, insertSQL)
 }
 
 func selectStorableFixes(change *delivery.Change, inputs []apitypes.FixInput) ([]Fix, error) {
@@ -101,7 +89,7 @@ func selectStorableFixes(change *delivery.Change, inputs []apitypes.FixInput) ([
 
 // extendTrack inserts sorted fixes. It measures them as if all were new and followed the last position, which is the
 // usual case and needs no read, and repairs the affected range when that was wrong.
-func extendTrack(change *delivery.Change, fixes []Fix) (storedCount int, err error) {
+func extendTrack(change *delivery.Change, fixes []Fix, insertSQL string) (storedCount int, err error) {
 	state := &change.Delivery.TrackingState
 	previous := *state
 	for index := range fixes {
@@ -109,7 +97,11 @@ func extendTrack(change *delivery.Change, fixes []Fix) (storedCount int, err err
 		state.DistanceCm += fixes[index].SegmentCm
 	}
 	recordReception(change, fixes[0].At)
-	inserted, err := insertFixes(change, fixes)
+	if previous.LastPositionAt != nil && !fixes[0].At.After(*previous.LastPositionAt) {
+		// This is probably a retry, whose violation would only add an error to PostgreSQL's log.
+		insertSQL = insertNewFixesSQL
+	}
+	inserted, err := insertFixes(change, fixes, insertSQL)
 	if err != nil || (inserted.count == len(fixes) && inserted.followsLastPosition(previous)) {
 		return inserted.count, err
 	}
@@ -122,27 +114,6 @@ func extendTrack(change *delivery.Change, fixes []Fix) (storedCount int, err err
 		}
 	}
 	return inserted.count, saveState(change)
-}
-
-func insertFixes(change *delivery.Change, fixes []Fix) (insertResult, error) {
-	params := []any{
-		change.Delivery.ID, change.Principal.UserID,
-		database.ToColumn(fixes, func(fix Fix) [16]byte { return fix.ClientID }),
-		database.ToColumn(fixes, func(fix Fix) time.Time { return fix.At }),
-		database.ToColumn(fixes, func(fix Fix) float64 { return fix.Lat }),
-		database.ToColumn(fixes, func(fix Fix) float64 { return fix.Lon }),
-		database.ToColumn(fixes, func(fix Fix) *float64 { return fix.SpeedKmh }),
-		database.ToColumn(fixes, func(fix Fix) *float64 { return fix.Heading }),
-		database.ToColumn(fixes, func(fix Fix) *float64 { return fix.AccuracyM }),
-		database.ToColumn(fixes, func(fix Fix) int64 { return fix.SegmentCm }),
-	}
-	var result insertResult
-	err := change.Tx.Raw(insertFixesSQL, append(params, listStateParams(change.Delivery)...)...).
-		Row().Scan(&result.count, &result.distanceCm, &result.firstAt, &result.lastAt)
-	if err != nil {
-		return result, fmt.Errorf("insert %d fixes for delivery %s: %w", len(fixes), change.Delivery.ID, err)
-	}
-	return result, nil
 }
 
 // loadVisibleDistanceKm returns the driven distance. A former driver does not learn of progress after their assignment.

@@ -13,7 +13,28 @@ export interface RoomSocket extends SocketClient {
 /** All clients share one pool, as they do behind a TLS proxy. */
 const dispatcher = new Agent({ connections: 256 });
 
-/** A user of the API. It is built on undici, because axios would take a large share of the CPU under load. */
+/** Uses undici's callbacks, because axios or a response stream would take much of the processor under load. */
+function dispatchRequest(options: Dispatcher.DispatchOptions): Promise<{ statusCode: number; body: Buffer }> {
+  return new Promise((resolve, reject) => {
+    const chunks: Buffer[] = [];
+    let statusCode = 0;
+    dispatcher.dispatch(options, {
+      onConnect: () => undefined,
+      onHeaders(receivedStatusCode) {
+        statusCode = receivedStatusCode;
+        return true;
+      },
+      onData(chunk) {
+        chunks.push(chunk);
+        return true;
+      },
+      onComplete: () => resolve({ statusCode, body: Buffer.concat(chunks) }),
+      onError: reject,
+    });
+  });
+}
+
+/** One user of the API. */
 export class LoadClient {
   constructor(
     readonly serverUrl: string,
@@ -50,16 +71,15 @@ export class LoadClient {
 
   /** Rejects with an ApiError when the server refuses the request. */
   async sendRequest(
-    options: Dispatcher.RequestOptions,
+    options: Dispatcher.DispatchOptions,
     headers: Record<string, string> = {},
   ): Promise<Buffer> {
-    const response = await dispatcher.request({
+    const { statusCode, body } = await dispatchRequest({
       ...options,
       origin: this.serverUrl,
       headers: { authorization: `Bearer ${this.accessToken}`, ...headers },
     });
-    const body = Buffer.from(await response.body.arrayBuffer());
-    if (response.statusCode >= 400) throw new ApiError(JSON.parse(String(body)));
+    if (statusCode >= 400) throw new ApiError(JSON.parse(String(body)));
     return body;
   }
 

@@ -5,20 +5,37 @@ import { MdClose } from "react-icons/md";
 import { useAction } from "@/desk/src/api/use-action";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
 
+import { CountBadge } from "./badge";
 import { Button, type ButtonProps, IconButton } from "./button";
 import { requestConfirmation } from "./confirmation";
 
 export function FilterChip({
   isSelected,
   count,
+  unreadCount = 0,
   children,
   ...props
-}: ButtonProps & { isSelected: boolean; count?: number }): ReactElement {
-  const { format } = useLocalization();
+}: ButtonProps & { isSelected: boolean; count?: number; unreadCount?: number }): ReactElement {
+  const { t, format } = useLocalization();
   return (
-    <Button size="small" variant={isSelected ? "primary" : "secondary"} aria-pressed={isSelected} {...props}>
+    <Button
+      size="small"
+      variant={isSelected ? "primary" : "secondary"}
+      aria-pressed={isSelected}
+      className="relative px-2.5"
+      {...props}
+    >
       {children}
       {count !== undefined && ` ${format.numberFormats.integer.format(count)}`}
+      {unreadCount > 0 && (
+        <span
+          role="img"
+          title={t("list.unreadMessages", { count: unreadCount })}
+          className="absolute -right-1 -top-2 flex rounded-full ring-2 ring-surface"
+        >
+          <CountBadge count={unreadCount} />
+        </span>
+      )}
     </Button>
   );
 }

@@ -20,7 +20,10 @@ const countsQuery = `
 		(SELECT count(*) AS needs_attention FROM (?) AS matches) AS attention_count,
 		(SELECT count(*) AS open_problems, count(*) FILTER (WHERE acknowledged_at IS NULL) AS unacknowledged_problems
 			FROM problems WHERE resolved_at IS NULL) AS problem_counts,
-		(SELECT coalesce(sum(unread_message_count), 0) AS unread_messages
+		(SELECT coalesce(sum(unread_message_count), 0) AS unread_messages,
+			coalesce(sum(unread_message_count) FILTER (WHERE list_view = 'not_started'), 0) AS unread_not_started,
+			coalesce(sum(unread_message_count) FILTER (WHERE list_view = 'unloaded'), 0) AS unread_unloaded,
+			coalesce(sum(unread_message_count) FILTER (WHERE list_view = 'cancelled'), 0) AS unread_cancelled
 			FROM deliveries WHERE unread_message_count > 0) AS message_count`
 
 // CountDeliveries counts the deliveries that match searchText, and all open problems and unread messages.

@@ -23,12 +23,26 @@ const COUNT_FIELDS: Record<DeliveryView, keyof FleetCounts> = {
   cancelled: "cancelled",
 };
 
+/** Shows which other list holds unread messages, such as a delivery note that arrives after unloading. */
+function countUnreadMessages(counts: FleetCounts): Record<DeliveryView, number> {
+  const { unreadMessages, unreadNotStarted, unreadUnloaded, unreadCancelled } = counts;
+  return {
+    active: unreadMessages - unreadNotStarted - unreadUnloaded - unreadCancelled,
+    not_started: unreadNotStarted,
+    unloaded: unreadUnloaded,
+    cancelled: unreadCancelled,
+  };
+}
+
 export function ListToolbar({ counts }: { counts?: FleetCounts }): ReactElement {
   const { t, format } = useLocalization();
   const [filter, setFilter] = useDeliveryFilter();
   const { query } = filter;
   const exportList = useAction(() => downloadDeliveryList(filter, format));
-  const chipViews = DeliveryViewSchema.enum.filter((view) => view !== "cancelled" || view === filter.view);
+  const unreadCounts = counts && countUnreadMessages(counts);
+  const chipViews = DeliveryViewSchema.enum.filter(
+    (view) => view !== "cancelled" || view === filter.view || unreadCounts?.cancelled,
+  );
   const statusItems = DeliveryStatusSchema.enum.filter(isEnRoute).map((status) => ({
     label: format.t(`status.${status}`),
     icon: SHARED_ICONS[STATUS_APPEARANCE[status].icon],
@@ -61,6 +75,7 @@ export function ListToolbar({ counts }: { counts?: FleetCounts }): ReactElement 
             key={view}
             isSelected={view === filter.view}
             count={counts?.[COUNT_FIELDS[view]]}
+            unreadCount={view === filter.view ? 0 : unreadCounts?.[view]}
             onClick={() => setFilter({ view, query })}
           >
             {t(`list.view.${view}`)}

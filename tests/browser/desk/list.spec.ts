@@ -9,7 +9,7 @@ import {
 } from "@/tests/support/api";
 
 import { expect, test } from "./fixtures";
-import { getPastTime } from "./samples";
+import { getPastTime, sendDriverMessage } from "./samples";
 
 test("a delivery moves to the top when it needs attention", async ({ page, desk, startTrip }) => {
   const { driver, delivery } = await startTrip({ title: "Lyon → Prague" });
@@ -33,6 +33,20 @@ test("a resting truck shows its last-seen age and the end of the rest", async ({
   await expect(desk.getRows()).toHaveText(/Seen \d\smin ago.*Resting until/);
 });
 
+test("the last-seen age is correct on a computer whose clock is 3 h slow", async ({
+  page,
+  desk,
+  startTrip,
+}) => {
+  const { driver, delivery } = await startTrip();
+  await sendTestFixes(driver, delivery.id, [{ lat: 52, lon: 13, at: getPastTime(12) }]);
+  await page.clock.install({ time: getPastTime(180) });
+
+  await desk.openPath("/deliveries");
+
+  await expect(desk.getRows()).toContainText(/Seen 1\d\smin ago/);
+});
+
 test("a filter shows its count and has its own URL", async ({ page, desk, operator, startTrip }) => {
   await startTrip();
   await createTestDelivery(operator, { title: "Oslo → Bergen" });
@@ -42,6 +56,16 @@ test("a filter shows its count and has its own URL", async ({ page, desk, operat
   await page.reload();
 
   await expect(desk.getRows()).toHaveText([/Oslo/]);
+});
+
+test("a filter shows that its list has an unread message", async ({ desk, operator, startTrip }) => {
+  const trip = await startTrip();
+  await setTestStatus(operator, trip.delivery.id, "UNLOADED");
+  await desk.openPath("/deliveries");
+
+  await sendDriverMessage(trip, { text: "Signed with reservations", occurredAt: getPastTime(5) });
+
+  await expect(desk.getButton(/^Unloaded/).getByTitle("1 unread message")).toBeVisible();
 });
 
 test("the list follows the open delivery when its driver starts", async ({ desk, server, operator }) => {

@@ -39,8 +39,16 @@ export const useSendAttempts = create<Record<string, SendAttempt>>(() => ({}));
 const flushMutex = new Mutex();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+// A message from another browser tab needs a sender too, in case that tab closes.
+useRecords.subscribe(scheduleRetry);
+
 export function useOutgoingMessages(deliveryId: string): OutgoingMessage[] {
   return sortMessages(useRecords()).filter((message) => message.deliveryId === deliveryId);
+}
+
+export function useHasFailedMessage(deliveryId: string): boolean {
+  const messages = useOutgoingMessages(deliveryId);
+  return useSendAttempts((attempts) => messages.some(({ clientId }) => attempts[clientId]?.error));
 }
 
 export function enqueueMessage(deliveryId: string, content: MessageContent): void {
@@ -70,8 +78,13 @@ export function flushOutbox(): Promise<void> {
       useSendAttempts.setState({ [clientId]: { error } });
       if (error && !isFinalError(error)) errorsByDeliveryId.set(deliveryId, error);
     }
-    if (errorsByDeliveryId.size > 0) retryTimer = setTimeout(flushOutbox, RETRY_DELAY_MS);
+    if (errorsByDeliveryId.size > 0) scheduleRetry();
   });
+}
+
+function scheduleRetry(): void {
+  clearTimeout(retryTimer);
+  retryTimer = setTimeout(flushOutbox, RETRY_DELAY_MS);
 }
 
 async function transmitMessage(message: OutgoingMessage): Promise<void> {

@@ -52,7 +52,7 @@ test("a driver's message in the open chat is marked as read", async ({ page, tri
     .toBeGreaterThan(0);
 });
 
-test("a phrase travels as its key", async ({ desk, trip }) => {
+test("a phrase is sent as its key", async ({ desk, trip }) => {
   await desk.chooseMenuItem("More phrases", "Drive safely");
 
   await expect.poll(() => fetchMessages(trip)).toMatchObject([{ phraseKey: "drive_safely", text: null }]);
@@ -72,16 +72,24 @@ test("unsent messages survive a reload and arrive once, in order", async ({ page
   );
   await sendText(page, "First");
   await sendText(page, "Second");
-  await expect(page.getByText("Not sent")).toHaveCount(2);
+  await expect(page.getByRole("log").getByText("Not sent")).toHaveCount(2);
 
   await page.reload();
-  await expect(page.getByText("Not sent")).toHaveCount(2);
+  await expect(page.getByRole("log").getByText("Not sent")).toHaveCount(2);
   await page.unrouteAll();
   await sendText(page, "Third");
 
   await expect
     .poll(() => fetchMessages(trip))
     .toMatchObject([{ text: "First" }, { text: "Second" }, { text: "Third" }]);
+});
+
+test("a failed message shows in its delivery's row", async ({ page, desk }) => {
+  await page.context().setOffline(true);
+
+  await sendText(page, "Use gate 4");
+
+  await expect(desk.getRows()).toContainText("Your message was not sent");
 });
 
 test("the length limit counts an emoji once", async ({ page, desk }) => {

@@ -34,7 +34,7 @@ async function failToSendDraft(page: Page, scope: Page | BrowserContext): Promis
     route.request().method() === "POST" ? route.abort() : route.continue(),
   );
   await page.getByLabel("Message the driver").press("Enter");
-  await expect(page.getByText("Not sent")).toBeVisible();
+  await expect(page.getByRole("log").getByText("Not sent")).toBeVisible();
 }
 
 async function openSecondTab(page: Page): Promise<DeskPage> {

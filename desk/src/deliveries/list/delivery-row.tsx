@@ -5,6 +5,7 @@ import { Link } from "react-router";
 import type { DeliveryListItem } from "@/common/api";
 import { joinDetails } from "@/common/format/join-details";
 import { mergeClasses } from "@/common/presentation/merge-classes";
+import { useHasFailedMessage } from "@/desk/src/chat/outbox";
 import { describeActivity, describeSituations } from "@/desk/src/deliveries/describe-delivery";
 import { SituationLine } from "@/desk/src/deliveries/situation-line";
 import { useDeliveryPath } from "@/desk/src/deliveries/use-delivery-path";
@@ -22,14 +23,12 @@ export function DeliveryRow({ delivery, isSelected, isTabStop }: DeliveryRowProp
   const localization = useLocalization();
   const nowMs = useNow();
   const getDeliveryPath = useDeliveryPath();
-
+  const hasFailedMessage = useHasFailedMessage(delivery.id);
   const hasUnreadMessages = delivery.unreadMessageCount > 0;
+  const opensChat = hasFailedMessage || (hasUnreadMessages && delivery.openProblems.length === 0);
   return (
     <Link
-      to={getDeliveryPath(
-        delivery.id,
-        hasUnreadMessages && delivery.openProblems.length === 0 ? "chat" : undefined,
-      )}
+      to={getDeliveryPath(delivery.id, opensChat ? "chat" : undefined)}
       aria-current={isSelected}
       tabIndex={isTabStop ? 0 : -1}
       className={mergeClasses(
@@ -50,6 +49,9 @@ export function DeliveryRow({ delivery, isSelected, isTabStop }: DeliveryRowProp
       {describeSituations(localization, delivery, nowMs).map((situation) => (
         <SituationLine key={situation.icon} {...situation} />
       ))}
+      {hasFailedMessage && (
+        <SituationLine icon="report" tone="danger" text={localization.t("list.messageNotSent")} />
+      )}
       {hasUnreadMessages && (
         <p className="flex items-center gap-1.5 text-[13px] font-semibold text-brandText">
           <MdChat size={16} aria-hidden />

@@ -28,10 +28,10 @@ export function PhraseBar({ onSelect }: { onSelect(phraseKey: PhraseKey): void }
         <Button
           key={phrase.label}
           size="small"
-          className="min-w-0 font-medium last:shrink"
+          className="min-w-0 py-0.5 text-left font-medium last:shrink"
           onClick={phrase.onSelect}
         >
-          <span className="truncate">{phrase.label}</span>
+          {phrase.label}
         </Button>
       ))}
     </div>

@@ -26,7 +26,7 @@ export function DeliveryListPanel({ selectedDeliveryId }: { selectedDeliveryId?:
       aria-label={t("navigation.deliveries")}
       // A narrow window has room for the map and one panel, so the detail replaces the list.
       className={mergeClasses(
-        "flex w-[360px] max-[1179px]:w-[420px] shrink-0 flex-col border-r 2xl:w-[400px]",
+        "flex w-[360px] max-[1179px]:w-[420px] shrink-0 flex-col border-r min-[1340px]:w-[400px]",
         selectedDeliveryId && "max-[1179px]:invisible",
       )}
     >

@@ -40,8 +40,3 @@ export function usePagedQuery<Item>({
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
-
-/** An item can move to another page between two requests, or arrive by both socket and response. */
-export function removeDuplicates<Item extends { id: string }>(items: Item[]): Item[] {
-  return [...new Map(items.map((item) => [item.id, item])).values()];
-}

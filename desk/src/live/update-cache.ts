@@ -2,9 +2,10 @@ import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 
 import type { ChatMessage, Delivery, DeliveryEvent } from "@/common/api";
 import { applyDeliveryEvent } from "@/common/delivery/apply-delivery-event";
+import { upsertItems } from "@/common/delivery/upsert-items";
 import { getDeliveryKey } from "@/desk/src/api/delivery-queries";
 import { FLEET_KEY } from "@/desk/src/api/fleet-queries";
-import { type Page, removeDuplicates } from "@/desk/src/api/paging";
+import type { Page } from "@/desk/src/api/paging";
 import { queryClient } from "@/desk/src/api/query-client";
 
 import { createRefetchScheduler } from "./refetch-scheduler";
@@ -16,8 +17,7 @@ export function applyEventToCache(event: DeliveryEvent): void {
   if (event.message) addMessageToCache(event.message);
   if (event.alert) prependItem(getDeliveryKey(event.deliveryId, "alerts"), event.alert);
   else scheduleRefetch(FLEET_KEY);
-  // Polling ends at UNLOADED, so the final distance and track need one more request.
-  if (event.statusChange?.to === "UNLOADED") scheduleRefetch(getDeliveryKey(event.deliveryId));
+  if (event.statusChange) scheduleRefetch(getDeliveryKey(event.deliveryId, "progress"));
 }
 
 export function addMessageToCache(message: ChatMessage): void {
@@ -38,7 +38,7 @@ function prependItem<Item extends { id: string }>(queryKey: QueryKey, item: Item
   updateCachedData<InfiniteData<Page<Item>>>(queryKey, (data) => ({
     ...data,
     pages: data.pages.map((page, index) =>
-      index === 0 ? { ...page, items: removeDuplicates([item, ...page.items]) } : page,
+      index === 0 ? { ...page, items: upsertItems([item], page.items, "id") } : page,
     ),
   }));
 }

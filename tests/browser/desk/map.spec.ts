@@ -23,7 +23,7 @@ test("clicking a truck opens its delivery", async ({ page, desk, startTrip }) =>
   await expect(page).toHaveURL(new RegExp(delivery.id));
 });
 
-test("trucks at one place form a cluster, which names none of them", async ({ page, desk, startTrip }) => {
+test("trucks at one position form a cluster, which names none of them", async ({ page, desk, startTrip }) => {
   for (const { driver, delivery } of [await startTrip(), await startTrip()])
     await sendTestFixes(driver, delivery.id, [LEIPZIG]);
   await desk.openPath("/deliveries");

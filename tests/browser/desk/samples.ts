@@ -57,7 +57,7 @@ export async function sendDriverMessage(
   });
 }
 
-/** Makes the phone fall silent 22 minutes ago, at 4% battery. The server's next detection pass opens the problem. */
+/** Dates the phone's last fix 22 minutes back, at 4% battery. The server's next detection pass opens the problem. */
 export async function simulateSignalLoss(server: TestServer, { driver, delivery }: Trip): Promise<void> {
   const at = getPastTime(22);
   await sendTestFixes(driver, delivery.id, [{ lat: 53.2, lon: 14.3, at }]);

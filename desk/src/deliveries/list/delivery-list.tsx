@@ -2,8 +2,8 @@ import { useVirtualizer } from "@tanstack/react-virtual";
 import { type KeyboardEvent, type ReactElement, useEffect, useMemo, useRef } from "react";
 
 import type { DeliveryListItem, FleetCounts } from "@/common/api";
+import { upsertItems } from "@/common/delivery/upsert-items";
 import { joinDetails } from "@/common/format/join-details";
-import { removeDuplicates } from "@/desk/src/api/paging";
 import { useLocalization } from "@/desk/src/preferences/localization-provider";
 
 import { DeliveryRow } from "./delivery-row";
@@ -28,7 +28,8 @@ export function DeliveryList({
   onEndReached,
 }: DeliveryListProps): ReactElement {
   const scrollRef = useRef<HTMLDivElement>(null);
-  const rows = useMemo(() => removeDuplicates(deliveries), [deliveries]);
+  // A delivery that moves between two page requests appears on both pages.
+  const rows = useMemo(() => upsertItems([], deliveries, "id"), [deliveries]);
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scrollRef.current,

@@ -101,7 +101,7 @@ func configureConnection(ctx context.Context, conn *pgx.Conn) error {
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	// The periodic jobs' queries are estimated to be costly enough for JIT, which takes longer than they do.
+	// The periodic jobs' queries are estimated to be costly enough for JIT, but are too short to gain from it.
 	_, err := conn.Exec(ctx, "SET jit = off")
 	return err
 }

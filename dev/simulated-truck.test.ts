@@ -1,7 +1,7 @@
 import type { Delivery } from "@/common/api";
 import { HOUR_MS, MINUTE_MS } from "@/constants/time";
 import { buildPoint, NOW_MS } from "@/tests/fixtures/api-fixtures";
-import { buildRouteLine } from "@/tests/fixtures/build-fix";
+import { buildFix, buildRouteLine } from "@/tests/fixtures/build-fix";
 import { startFakeTrip } from "@/tests/fixtures/fake-api-trip";
 
 import { SimulatedTruck } from "./simulated-truck";
@@ -38,6 +38,15 @@ it("drives into the only point of a delivery without a route line", async () => 
   await truck.skipDistance(5);
 
   expect(getState().enteredPointIds).toEqual([point.id]);
+});
+
+it("continues from a last position that is far from the route", async () => {
+  const lastPosition = buildFix(-60, 500_000);
+  const { truck, getState } = await createTruck({ routeLine: buildRouteLine(0, 5_000), lastPosition });
+
+  await truck.skipTime(MINUTE_MS);
+
+  expect(getState().recording.lastFix?.lon).toBeCloseTo(lastPosition.lon, 4);
 });
 
 it("reports no location while location services are off", async () => {

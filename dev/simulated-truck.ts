@@ -1,4 +1,4 @@
-import type { Coordinate, Delivery } from "@/common/api";
+import type { Coordinate, Delivery, Position } from "@/common/api";
 import { isOperatorPoint } from "@/common/delivery/points";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/constants/time";
 import type { AppServices } from "@/lib/create-app-services";
@@ -33,6 +33,16 @@ function selectDrivenLine({ routeLine, points }: Delivery): Coordinate[] {
   if (!operatorPoints[0]) return ROUTES.durenAntwerp;
   const start = offsetPosition(operatorPoints[0], { eastM: operatorPoints[0].radiusM + APPROACH_DISTANCE_M });
   return [start, ...operatorPoints].map(({ lon, lat }) => [lon, lat]);
+}
+
+/** A delivery that already has a position, as after a reload or a replayed trace, continues from there. */
+function planJourney(delivery: Delivery, position: Position | null): Pick<Journey, "route" | "offsetKm"> {
+  const line = selectDrivenLine(delivery);
+  const route = measureRoute(line);
+  if (!position) return { route, offsetKm: 0 };
+  const projection = projectOntoRoute(route, position, { fromKm: 0, toKm: route.lengthKm });
+  if (projection) return { route, offsetKm: projection.offsetKm };
+  return { route: measureRoute([[position.lon, position.lat], ...line]), offsetKm: 0 };
 }
 
 /** The end of a short drive to `offsetKm`, which gives the location its heading. */
@@ -132,16 +142,12 @@ export class SimulatedTruck {
     return location && { ...location, speedKmh: this.hasArrived ? 0 : speedKmh, timestampMs };
   }
 
-  /** A delivery that already has a position, as after a reload, continues from there. */
   private getJourney(timeMs: number): Journey | null {
     const state = this.store.getState();
     const delivery = selectTrackedDelivery(state);
     if (!delivery) return null;
     if (this.journey?.deliveryId !== delivery.id) {
-      const route = measureRoute(selectDrivenLine(delivery));
-      const position = selectPosition(state);
-      const projection = position && projectOntoRoute(route, position, { fromKm: 0, toKm: route.lengthKm });
-      this.journey = { deliveryId: delivery.id, route, offsetKm: projection?.offsetKm ?? 0, timeMs };
+      this.journey = { deliveryId: delivery.id, timeMs, ...planJourney(delivery, selectPosition(state)) };
     }
     return this.journey;
   }

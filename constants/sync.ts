@@ -2,7 +2,6 @@ import { MINUTE_MS, SECOND_MS } from "./time";
 
 export const FIX_SEND_INTERVAL_MS = 60 * SECOND_MS;
 export const POLL_INTERVAL_MS = 30 * SECOND_MS;
-export const RESUME_INTERVAL_MS = MINUTE_MS;
 export const ARRIVAL_INTERVAL_MS = 2 * MINUTE_MS;
 export const ARRIVAL_MAX_AGE_MS = 15 * MINUTE_MS;
 

@@ -1,4 +1,5 @@
 import { getProfile, logOut, refreshSession } from "@/common/api";
+import { MINUTE_MS } from "@/constants/time";
 import { OPERATOR_ACCOUNT } from "@/dev/seed/accounts";
 import { waitUntil } from "@/dev/stack/wait-until";
 import { selectThread } from "@/lib/chat/chat-selectors";
@@ -113,6 +114,18 @@ it("resumes tracking the active delivery on a new phone", async () => {
   await newPhone.flushPromises();
 
   expect([newPhone.stage, newPhone.device.location.isRunning]).toEqual(["trip", true]);
+});
+
+it("leaves an idle signed-in phone untracked when the driver starts on another", async () => {
+  const { phone, desk, driver } = await prepareTrip();
+  const idlePhone = await signInOnNewPhone(driver);
+  await phone.startDelivery(desk.delivery.code);
+
+  idlePhone.device.clock.advanceTime(10 * MINUTE_MS);
+  idlePhone.device.appState.setForeground(false);
+  await idlePhone.device.location.emitLocations([]);
+
+  expect(idlePhone.stage).toBe("codeEntry");
 });
 
 it("loads the chat history on a new phone", async () => {
